@@ -1,0 +1,22 @@
+export const LIMITS = {
+  /** In cents. It is below 2^53, so a JavaScript number holds every amount exactly. */
+  amount: 1_000_000_000_000_000,
+  decimals: 6,
+  numberLength: 40,
+  packageQty: 1_000_000,
+  markupPct: 1000,
+  vatPct: 100,
+  lines: 1000,
+  nameLength: 80,
+  textLength: 10_000,
+  validDays: 3650,
+} as const;
+
+const LARGEST_AMOUNT = BigInt(LIMITS.amount);
+
+export function isPastLimit(cents: bigint): boolean {
+  return cents > LARGEST_AMOUNT;
+}
+
+/** Why something has no price. `missing` is a material that has not arrived, or a product deleted while it had none. */
+export type PriceProblem = 'mismatch' | 'tooLarge' | 'missing';
