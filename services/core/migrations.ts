@@ -1,0 +1,70 @@
+import { Refusal } from '@/utils/refusal';
+import type { Transaction } from './database';
+
+const STAMPS = `id TEXT PRIMARY KEY, ownerId TEXT NOT NULL, createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL,
+  editId TEXT NOT NULL, deleted INTEGER NOT NULL`;
+
+// Names and quote numbers have no UNIQUE index, and lines no foreign key: a merge may break those rules, and must land.
+const FIRST_SCHEMA = [
+  `CREATE TABLE profiles (${STAMPS},
+    name TEXT NOT NULL, logoPath TEXT, phone TEXT, email TEXT, address TEXT, taxId TEXT, currency TEXT NOT NULL,
+    defaultVatRate TEXT NOT NULL, defaultMarginPct TEXT NOT NULL, defaultOverheadPct TEXT NOT NULL) STRICT`,
+
+  `CREATE TABLE materials (${STAMPS},
+    name TEXT NOT NULL, purchasePrice INTEGER NOT NULL, packageQty TEXT NOT NULL, packageUnit TEXT NOT NULL,
+    equivalences TEXT NOT NULL, notes TEXT,
+    dimension TEXT NOT NULL, unitPrice TEXT NOT NULL, nameKey TEXT NOT NULL, searchKey TEXT NOT NULL) STRICT`,
+  'CREATE INDEX materials_listed ON materials (searchKey, id, deleted)',
+
+  `CREATE TABLE products (${STAMPS},
+    name TEXT NOT NULL, kind TEXT NOT NULL, description TEXT, photoPath TEXT, overheadFixed INTEGER NOT NULL,
+    overheadPct TEXT NOT NULL, marginPct TEXT NOT NULL, lastPrice TEXT,
+    materialsCost TEXT, totalCost TEXT, sellPrice INTEGER, problem TEXT, searchKey TEXT NOT NULL) STRICT`,
+  'CREATE INDEX products_listed ON products (searchKey, id) WHERE deleted = 0',
+
+  // On both kinds of line, `live` is 0 once the parent is deleted or closed, which keeps history out of the index.
+  `CREATE TABLE recipe_lines (productId TEXT NOT NULL, position INTEGER NOT NULL, live INTEGER NOT NULL,
+    id TEXT NOT NULL, materialId TEXT NOT NULL, qty TEXT NOT NULL, unit TEXT NOT NULL,
+    PRIMARY KEY (productId, position)) STRICT, WITHOUT ROWID`,
+  'CREATE INDEX recipe_lines_live ON recipe_lines (materialId) WHERE live = 1',
+
+  `CREATE TABLE quotes (${STAMPS},
+    number INTEGER NOT NULL, customerName TEXT NOT NULL, customerContact TEXT, date TEXT NOT NULL,
+    validDays INTEGER NOT NULL, notes TEXT, status TEXT NOT NULL, closed INTEGER NOT NULL, closedAt TEXT,
+    discountType TEXT NOT NULL, discountValue TEXT NOT NULL, vatEnabled INTEGER NOT NULL, vatRate TEXT NOT NULL,
+    currency TEXT NOT NULL, subtotal INTEGER, discount INTEGER, vat INTEGER, total INTEGER,
+    business TEXT, cost INTEGER, problem TEXT, searchKey TEXT NOT NULL) STRICT`,
+  'CREATE INDEX quotes_listed ON quotes (number, closed, status, searchKey, deleted)',
+  'CREATE INDEX quotes_by_date ON quotes (date)',
+
+  `CREATE TABLE quote_lines (quoteId TEXT NOT NULL, position INTEGER NOT NULL, live INTEGER NOT NULL,
+    id TEXT NOT NULL, productId TEXT, nameSnapshot TEXT NOT NULL, photoSnapshot TEXT, qty TEXT NOT NULL,
+    unitPrice INTEGER, priceOverridden INTEGER NOT NULL, lineTotal INTEGER,
+    PRIMARY KEY (quoteId, position)) STRICT, WITHOUT ROWID`,
+  'CREATE INDEX quote_lines_live ON quote_lines (productId) WHERE live = 1',
+
+  `CREATE TABLE sync_state (recordId TEXT PRIMARY KEY, tableName TEXT NOT NULL, pending INTEGER NOT NULL,
+    lastSyncedAt TEXT) STRICT`,
+  'CREATE INDEX sync_state_pending ON sync_state (tableName) WHERE pending = 1',
+
+  // Every media id that a record has named, and which way its file still has to travel: 'upload', 'download' or NULL.
+  'CREATE TABLE media (id TEXT PRIMARY KEY, transfer TEXT) STRICT',
+
+  `CREATE TABLE device_state (highestQuoteNumber INTEGER NOT NULL, clockOffset INTEGER NOT NULL,
+    cursor TEXT, checkpoint TEXT) STRICT`,
+  'INSERT INTO device_state (highestQuoteNumber, clockOffset) VALUES (0, 0)',
+];
+
+/** Migration N is at index N - 1, and `user_version` records the last one run. A released one is never edited. */
+const MIGRATIONS: readonly string[][] = [FIRST_SCHEMA];
+
+export async function migrate(sql: Transaction): Promise<void> {
+  const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new Refusal('Your data was saved by a newer version of this app. Update the app to open it.');
+  }
+  if (version === MIGRATIONS.length) return;
+  for (const statement of MIGRATIONS.slice(version).flat()) await sql.run(statement);
+  await sql.run(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}

@@ -1,0 +1,51 @@
+import type { Material, MaterialInput } from '@/models/material';
+import { Refusal } from '@/utils/refusal';
+import { nameKey, searchKey } from '@/utils/textKeys';
+import { namesText } from '@/utils/wording';
+import type { Account } from '../core/account';
+import type { Reader } from '../core/database';
+import { commitEdit, mustExist } from '../core/edits';
+import { runCheckedChainUpdate, type ChainReport } from './chainUpdate';
+import { namesOfProductsUsing, TWINS_OF_PARAMS } from './materialQueries';
+
+async function refuseTakenName(sql: Reader, id: string, name: string): Promise<void> {
+  const [twin] = await sql.all<{ name: string }>(
+    `SELECT name FROM ${TWINS_OF_PARAMS}`,
+    searchKey(name),
+    nameKey(name),
+    id,
+  );
+  if (twin) throw new Refusal(`You already have a material named ${twin.name}.`, 'name');
+}
+
+function pricingKey({ purchasePrice, packageQty, packageUnit, equivalences }: MaterialInput): string {
+  const links = equivalences.map(({ qty, unit, equalsQty, equalsUnit }) => [qty, unit, equalsQty, equalsUnit]);
+  return JSON.stringify([purchasePrice, packageQty, packageUnit, links]);
+}
+
+/** Creates, changes or restores a material. Returns what was recalculated if its price, package or equivalences changed. */
+export function saveMaterial(account: Account, id: string, input: MaterialInput): Promise<ChainReport | null> {
+  return account.db.write(async (sql) => {
+    let repriced = false;
+    await commitEdit(sql, account, 'materials', id, async (previous: Material | null) => {
+      // Twins left by a merge can still be edited, as long as the name is not new.
+      const keepsName = previous && !previous.deleted && nameKey(previous.name) === nameKey(input.name);
+      if (!keepsName) await refuseTakenName(sql, id, input.name);
+      repriced = previous !== null && pricingKey(previous) !== pricingKey(input);
+      return { ...input, deleted: false };
+    });
+    return repriced ? runCheckedChainUpdate(sql, { materials: [id] }) : null;
+  });
+}
+
+export async function refuseIfUsed(sql: Reader, materialId: string): Promise<void> {
+  const users = await namesOfProductsUsing(sql, materialId);
+  if (users.length > 0) throw new Refusal(`It is used by ${namesText(users)}. Take it out of the recipe first.`);
+}
+
+export function deleteMaterial(account: Account, id: string): Promise<void> {
+  return account.db.write(async (sql) => {
+    await refuseIfUsed(sql, id);
+    await commitEdit(sql, account, 'materials', id, (previous) => ({ ...mustExist(previous), deleted: true }));
+  });
+}
