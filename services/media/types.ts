@@ -8,6 +8,9 @@ export interface MediaFiles {
   save(id: string, bytes: Uint8Array): Promise<void>;
   /** A body for `POST /media` with the file as its `file` part, or null while the file is not here. */
   uploadBody(id: string): Promise<FormData | null>;
+  /** The id of every file that is here. */
+  ids(): Promise<string[]>;
+  remove(id: string): Promise<void>;
   /** Removes the owner's images, exported PDFs, saved camera draft and image caches. */
   wipe(): Promise<void>;
 }
