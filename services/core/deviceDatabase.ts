@@ -1,4 +1,4 @@
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { Directory, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
@@ -21,7 +21,7 @@ async function keyOf(ownerId: string): Promise<string> {
   // A file without its key came from a backup and cannot be read. The first sync brings the records back.
   const folder = folderOf(ownerId);
   if (folder.exists) folder.rename(`${ownerId}.unreadable-${Date.now()}`);
-  const key = Array.from(getRandomBytes(32), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const key = Array.from(getRandomValues(new Uint8Array(32)), (byte) => byte.toString(16).padStart(2, '0')).join('');
   await SecureStore.setItemAsync(keyName(ownerId), key, KEY_OPTIONS);
   return key;
 }

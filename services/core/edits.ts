@@ -37,7 +37,8 @@ export async function commitEdit<Name extends TableName>(
   const record = { ...content, ...stamps } as unknown as RecordsByTable[Name];
   await writeRecords(sql, table, [record], 'edit');
   await sql.run(
-    'INSERT INTO sync_state (recordId, tableName, pending) VALUES (?, ?, 1) ON CONFLICT DO UPDATE SET pending = 1',
+    `INSERT INTO sync_state (recordId, tableName, pending) VALUES (?, ?, 1)
+      ON CONFLICT DO UPDATE SET pending = 1, resend = 0, refusal = NULL`,
     id,
     table,
   );

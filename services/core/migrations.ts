@@ -43,12 +43,18 @@ const FIRST_SCHEMA = [
     PRIMARY KEY (quoteId, position)) STRICT, WITHOUT ROWID`,
   'CREATE INDEX quote_lines_live ON quote_lines (productId) WHERE live = 1',
 
+  // `resend` marks a record that is pending only because the server was restored, and holds no edit made here.
   `CREATE TABLE sync_state (recordId TEXT PRIMARY KEY, tableName TEXT NOT NULL, pending INTEGER NOT NULL,
-    lastSyncedAt TEXT) STRICT`,
+    resend INTEGER NOT NULL DEFAULT 0, refusal TEXT, lastSyncedAt TEXT) STRICT`,
   'CREATE INDEX sync_state_pending ON sync_state (tableName) WHERE pending = 1',
 
   // Every media id that a record has named, and which way its file still has to travel: 'upload', 'download' or NULL.
-  'CREATE TABLE media (id TEXT PRIMARY KEY, transfer TEXT) STRICT',
+  `CREATE TABLE media (id TEXT PRIMARY KEY, transfer TEXT, attempts INTEGER NOT NULL DEFAULT 0,
+    retryAt INTEGER NOT NULL DEFAULT 0, refusal TEXT) STRICT`,
+  'CREATE INDEX media_waiting ON media (retryAt) WHERE transfer IS NOT NULL',
+
+  // Unsent edits that another device's version replaced, whole, until the owner takes them back or lets them go.
+  'CREATE TABLE lost_edits (editId TEXT PRIMARY KEY, record TEXT NOT NULL) STRICT',
 
   `CREATE TABLE device_state (highestQuoteNumber INTEGER NOT NULL, clockOffset INTEGER NOT NULL,
     cursor TEXT, checkpoint TEXT) STRICT`,

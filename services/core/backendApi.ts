@@ -1,0 +1,73 @@
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import type { SessionReply, SyncApi } from '@/models/wire';
+import { BackendError, SessionExpired } from './backendError';
+
+export type Session = Omit<SessionReply, 'serverTime'>;
+
+export interface MediaApi {
+  upload(id: string, body: FormData): Promise<void>;
+  download(id: string): Promise<Uint8Array>;
+}
+
+export interface BackendApi extends SyncApi, MediaApi {
+  /** Fails the calls under way, and all later ones. */
+  abort(): void;
+}
+
+/** An image is larger than most batches, and nothing that the owner waits for depends on it. */
+const UPLOAD_TIMEOUT_MS = 90_000;
+
+function isUnauthorized(error: unknown): boolean {
+  return error instanceof BackendError && error.status === 401;
+}
+
+/** The calls that need a session. `keep` stores a renewed one, before it is used. */
+export function createBackendApi(
+  http: AxiosInstance,
+  signedIn: Session,
+  keep: (renewed: Session) => Promise<void> = async () => undefined,
+): BackendApi {
+  const controller = new AbortController();
+  const { signal } = controller;
+  let session = signedIn;
+  let renewal: Promise<void> | null = null;
+
+  async function renew(): Promise<void> {
+    try {
+      const { refreshToken } = session;
+      const { data } = await http.post<SessionReply>('/auth/refresh', { refreshToken }, { signal });
+      await keep(data);
+      session = data;
+    } catch (error) {
+      throw isUnauthorized(error) ? new SessionExpired() : error;
+    } finally {
+      renewal = null;
+    }
+  }
+
+  async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+    const headers = { Authorization: `Bearer ${session.sessionToken}` };
+    return (await http.request<Reply>({ ...request, headers, signal })).data;
+  }
+
+  async function call<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+    const used = session;
+    try {
+      return await send(request);
+    } catch (error) {
+      if (!isUnauthorized(error)) throw error;
+      // Calls that were refused together share one renewal, since a refresh token works only once.
+      if (session === used) await (renewal ??= renew());
+      return send(request);
+    }
+  }
+
+  return {
+    push: (data) => call({ method: 'POST', url: '/sync/push', data }),
+    pull: (params) => call({ url: '/sync/pull', params }),
+    upload: (id, data) => call({ method: 'POST', url: '/media', params: { id }, data, timeout: UPLOAD_TIMEOUT_MS }),
+    download: async (id) =>
+      new Uint8Array(await call<ArrayBuffer>({ url: `/media/${encodeURIComponent(id)}`, responseType: 'arraybuffer' })),
+    abort: () => controller.abort(),
+  };
+}

@@ -1,0 +1,62 @@
+import type { MediaFiles } from '../../media/types';
+import type { Account } from '../account';
+import type { MediaApi } from '../backendApi';
+import { BackendError } from '../backendError';
+
+interface Waiting {
+  id: string;
+  attempts: number;
+}
+
+/** A photo usually follows its record within seconds, but never comes if its phone was lost first. */
+function retryDelay(attempts: number): number {
+  return Math.min(2 ** attempts * 1000, 30 * 60_000);
+}
+
+async function transfer(account: Account, files: MediaFiles, api: MediaApi, { id, attempts }: Waiting): Promise<void> {
+  const { db } = account;
+  // The file decides the way, not the queue: whichever device holds it can give it to the server.
+  const body = await files.uploadBody(id);
+  try {
+    await (body ? api.upload(id, body) : files.save(id, await api.download(id)));
+  } catch (error) {
+    if (!(error instanceof BackendError)) throw error;
+    const isRefused = body !== null && !error.isPassing && error.status !== 401;
+    await db.write(async (sql) => {
+      await sql.run(
+        'UPDATE media SET transfer = ?, attempts = attempts + 1, retryAt = ?, refusal = ? WHERE id = ?',
+        body ? 'upload' : 'download',
+        account.now() + retryDelay(attempts),
+        isRefused ? error.message : null,
+        id,
+      );
+      if (isRefused) sql.announce('syncState');
+    });
+    if (error.isPassing) throw error;
+    return;
+  }
+  await db.write(async (sql) => {
+    await sql.run('UPDATE media SET transfer = NULL, attempts = 0, retryAt = 0 WHERE id = ?', id);
+    sql.announce(body ? 'syncState' : 'media');
+  });
+}
+
+/** Moves the images that are due, uploads first. After each one, `shouldYield` may end it so that records go ahead. */
+export async function transferMedia(
+  account: Account,
+  files: MediaFiles,
+  api: MediaApi,
+  shouldYield: () => boolean = () => false,
+): Promise<void> {
+  const due = await account.db.read((sql) =>
+    sql.all<Waiting>(
+      `SELECT id, attempts FROM media WHERE transfer IS NOT NULL AND retryAt <= ? AND refusal IS NULL
+        ORDER BY attempts, transfer DESC`,
+      account.now(),
+    ),
+  );
+  for (const waiting of due) {
+    await transfer(account, files, api, waiting);
+    if (shouldYield()) return;
+  }
+}

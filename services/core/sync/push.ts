@@ -1,0 +1,91 @@
+import { TABLE_NAMES, WIRE_LIMITS, type PushReply, type SyncApi, type SyncRecord, type TableName } from '@/models/wire';
+import type { Account } from '../account';
+import { idList, IN_LIST, jsonObject, selectObjects, updateRows } from '../bulkSql';
+import type { Reader, Transaction } from '../database';
+import { readDeviceState } from '../deviceState';
+import { mergeRecords, readSyncRecords, readVersions } from './merge';
+
+interface Queued {
+  recordId: string;
+  tableName: TableName;
+}
+
+/** A character takes three bytes at most, and a batch well under the limit gets through a slow link in time. */
+const BATCH_CHARACTERS = WIRE_LIMITS.pushBytes / 8;
+
+/** Materials go before products, and products before quotes, so that another device can price what it gets. */
+async function readQueue(sql: Reader): Promise<Queued[]> {
+  const queue = await selectObjects<Queued>(
+    sql,
+    jsonObject(['recordId', 'tableName']),
+    'sync_state WHERE pending = 1 AND refusal IS NULL',
+  );
+  return queue.sort((a, b) => TABLE_NAMES.indexOf(a.tableName) - TABLE_NAMES.indexOf(b.tableName));
+}
+
+async function readQueued(sql: Reader, queued: Queued[]): Promise<SyncRecord[]> {
+  const records: SyncRecord[] = [];
+  for (const table of new Set(queued.map(({ tableName }) => tableName))) {
+    const ids = queued.filter(({ tableName }) => tableName === table).map(({ recordId }) => recordId);
+    records.push(...(await readSyncRecords(sql, table, ids)));
+  }
+  return records;
+}
+
+function batchesOf(records: SyncRecord[]): SyncRecord[][] {
+  const batches: SyncRecord[][] = [];
+  let room = 0;
+  for (const record of records) {
+    const size = JSON.stringify(record).length;
+    if (size > room) {
+      batches.push([]);
+      room = BATCH_CHARACTERS;
+    }
+    batches[batches.length - 1]?.push(record);
+    room -= size;
+  }
+  return batches;
+}
+
+/** The ids of the sent records that have not been edited or replaced since. */
+async function stillCurrent(sql: Reader, sent: SyncRecord[]): Promise<Set<string>> {
+  const current = new Set<string>();
+  for (const table of new Set(sent.map((record) => record.table))) {
+    const records = sent.filter((record) => record.table === table);
+    const versions = await readVersions(
+      sql,
+      table,
+      records.map(({ id }) => id),
+    );
+    for (const { id, editId } of records) if (versions.get(id)?.editId === editId) current.add(id);
+  }
+  return current;
+}
+
+async function settle(sql: Transaction, sent: SyncRecord[], reply: PushReply): Promise<void> {
+  // First, while the losers are still pending: that is how the merge knows an edit that was never sent.
+  await mergeRecords(sql, reply.superseded);
+  const current = await stillCurrent(sql, sent);
+  await sql.run(
+    `UPDATE sync_state SET pending = 0, lastSyncedAt = ? WHERE recordId ${IN_LIST}`,
+    reply.serverTime,
+    idList(reply.accepted.filter((id) => current.has(id))),
+  );
+  const refusals = reply.refused.filter(({ id }) => current.has(id)).map(({ id, reason }) => [id, reason]);
+  await updateRows(sql, 'sync_state', ['recordId'], ['refusal'], refusals);
+  await sql.run('UPDATE device_state SET checkpoint = ?', reply.checkpoint);
+  sql.announce('syncState');
+}
+
+/** Sends what is pending now. An edit made meanwhile stays pending, for the run that it sets off. */
+export async function pushPending({ db }: Account, api: SyncApi): Promise<void> {
+  const queue = await db.read(readQueue);
+  for (let start = 0; start < queue.length; start += WIRE_LIMITS.pushRecords) {
+    const queued = queue.slice(start, start + WIRE_LIMITS.pushRecords);
+    for (const records of batchesOf(await db.read((sql) => readQueued(sql, queued)))) {
+      const { checkpoint } = await db.read(readDeviceState);
+      const reply = await api.push({ records, checkpoint });
+      await db.write((sql) => settle(sql, records, reply));
+    }
+  }
+}
