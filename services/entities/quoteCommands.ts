@@ -76,6 +76,11 @@ export function renumberQuote(account: Account, id: string): Promise<Quote> {
   return amendQuote(account, id, async (_, sql) => ({ number: await nextQuoteNumber(sql) }));
 }
 
+/** Puts back an earlier, unclosed version whole, with its status and number. */
+export function reinstateQuote(account: Account, version: Quote): Promise<Quote> {
+  return amendQuote(account, version.id, () => version);
+}
+
 /** Freezes all that the quote and its PDF show. `agreedTotal` is the total that the owner was shown when confirming. */
 export function closeQuote(account: Account, id: string, agreedTotal: number | null): Promise<Quote> {
   return amendQuote(account, id, async (quote, sql, time) => {
