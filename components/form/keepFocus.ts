@@ -1,0 +1,2 @@
+/** Props for a view whose buttons must not take the focus from a field. On a phone, buttons never do. */
+export const keepFocus: object = {};

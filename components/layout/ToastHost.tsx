@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastProvider } from 'react-native-toast-notifications';
+import { elevation, palette, radius, size, space } from '@/styles/tokens';
+import { AppText } from '../ui/AppText';
+
+const ABOVE_ADD_BUTTON = size.tabBar + space.xxl + size.addButton + space.sm;
+
+interface ToastHostProps {
+  children: ReactNode;
+}
+
+export function ToastHost({ children }: ToastHostProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ToastProvider
+      duration={4000}
+      offsetBottom={bottom + ABOVE_ADD_BUTTON}
+      renderToast={({ message }) => (
+        <View style={styles.toast}>
+          <AppText variant="small" color={palette.onAccent} role="status">
+            {message}
+          </AppText>
+        </View>
+      )}
+    >
+      {children}
+    </ToastProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: size.dialog,
+    marginHorizontal: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.control,
+    backgroundColor: palette.text,
+    ...elevation.floating,
+  },
+});

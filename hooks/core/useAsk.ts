@@ -1,0 +1,21 @@
+import { createContext, useContext } from 'react';
+
+export interface Question {
+  title: string;
+  message: string;
+  /** The button that says yes. Without one, the dialog only informs. */
+  confirm?: string;
+  cancel?: string;
+  destructive?: boolean;
+}
+
+export type Ask = (question: Question) => Promise<boolean>;
+
+export const AskContext = createContext<Ask | null>(null);
+
+/** Opens the app's own dialog, since `Alert.alert` does nothing in a browser. */
+export function useAsk(): Ask {
+  const ask = useContext(AskContext);
+  if (!ask) throw new Error('This screen needs a QuestionHost.');
+  return ask;
+}

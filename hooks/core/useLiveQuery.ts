@@ -1,0 +1,36 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import type { Reader } from '@/services/core/database';
+import { useAccount } from './useAccount';
+
+export interface LiveQuery<Data> {
+  /** Undefined until the first answer. After that, the last answer stays while the next loads. */
+  data: Data | undefined;
+  failed: boolean;
+  reload: () => Promise<void>;
+}
+
+/** Follows the database while its screen is in front. Pass a stable `query`: a new one runs at once. */
+export function useLiveQuery<Data>(query: (sql: Reader) => Promise<Data>): LiveQuery<Data> {
+  const { db } = useAccount();
+  const [state, setState] = useState<{ data: Data | undefined; failed: boolean }>({ data: undefined, failed: false });
+
+  // The database's one queue answers in order, so a late answer never replaces a newer one.
+  const reload = useCallback(
+    () =>
+      db.read(query).then(
+        (data) => setState({ data, failed: false }),
+        () => setState(({ data }) => ({ data, failed: true })),
+      ),
+    [db, query],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      void reload();
+      return db.subscribe((topic) => topic === 'records' && void reload());
+    }, [db, reload]),
+  );
+
+  return { ...state, reload };
+}

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import { palette, radius, size, space, typography } from './tokens';
+
+/** The box that every kind of input shares. */
+export const controlStyles = StyleSheet.create({
+  box: {
+    minHeight: size.control,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: palette.inputBorder,
+    borderRadius: radius.control,
+    backgroundColor: palette.page,
+  },
+  text: { ...typography.body, color: palette.text },
+  invalid: { borderColor: palette.error },
+});
