@@ -1,0 +1,39 @@
+import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { AS_PROGRESS, fail, ROOT, runTool } from './commands.mjs';
+import { fingerprint, isFresh, stampIn } from './staleness.mjs';
+
+const OUTPUT = join(ROOT, 'dist', 'web');
+const NOT_INPUTS =
+  /^(android|bench|bin|dist|docs|e2e|ios|scripts|server|test-results|playwright.*|(jest|eslint)\.config\.js)$/;
+const BUILD_SETTING = /^(EXPO_PUBLIC_|APP_VARIANT$)/;
+const COMPRESSIBLE = /\.(js|css|html|json|wasm|ttf|svg|ico)$/;
+
+async function compress(path) {
+  const content = readFileSync(path);
+  // The top quality takes ten times as long, for a few percent.
+  writeFileSync(
+    `${path}.br`,
+    await promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  );
+  writeFileSync(`${path}.gz`, await promisify(gzip)(content, { level: 9 }));
+}
+
+export async function buildWeb() {
+  const settings = Object.entries(process.env).filter(([name]) => BUILD_SETTING.test(name));
+  const recipe = readFileSync(new URL(import.meta.url), 'utf8');
+  const current = fingerprint((name) => !NOT_INPUTS.test(name), [recipe, settings.sort()]);
+  if (isFresh(OUTPUT, current)) return;
+  console.error('Building the web app.');
+  // Built aside, so that a failed build leaves the last good one.
+  const draft = `${OUTPUT}-draft`;
+  const args = ['export', '--platform', 'web', '--output-dir', draft];
+  if (!runTool('expo', args, { ...AS_PROGRESS, env: { EXPO_OFFLINE: '1' } })) fail('The web build failed.');
+  const files = readdirSync(draft, { recursive: true }).filter((path) => COMPRESSIBLE.test(path));
+  await Promise.all(files.map((path) => compress(join(draft, path))));
+  writeFileSync(stampIn(draft), current);
+  rmSync(OUTPUT, { recursive: true, force: true });
+  renameSync(draft, OUTPUT);
+}

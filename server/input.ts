@@ -1,0 +1,12 @@
+import type { z } from 'zod';
+import { HttpError } from './httpError';
+
+export function firstFault({ issues: [issue] }: z.ZodError): string {
+  return issue?.path.length ? `${issue.path.join('.')}: ${issue.message}` : (issue?.message ?? 'Not valid.');
+}
+
+export function readInput<Input>(schema: z.ZodType<Input>, value: unknown): Input {
+  const result = schema.safeParse(value);
+  if (!result.success) throw new HttpError(400, 'badRequest', firstFault(result.error));
+  return result.data;
+}

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import type { PushReply, SyncRecord } from '@/models/wire';
+import type { Backend } from '../backend';
+import { storedAfter, withOwnerLock, type Owner } from '../database/owners';
+import type { Store, Tables } from '../database/tables';
+import { refuseLostCommit } from './commits';
+import { firstStamp, judgePush, type HeldVersion, type Push } from './protocol';
+import { replyText } from './replyText';
+
+/** What a row of the commit log takes, with its index. It counts as storage, so that the log has a bound too. */
+const COMMIT_BYTES = 160;
+
+async function readHeld(trx: Store, ownerId: string, records: SyncRecord[]): Promise<Map<string, HeldVersion>> {
+  if (records.length === 0) return new Map();
+  const rows = await trx
+    .selectFrom('records')
+    .select([
+      'id',
+      'bytes',
+      'table_name as table',
+      'updated_at as updatedAt',
+      'edit_id as editId',
+      'closed_at as closedAt',
+    ])
+    .where('owner_id', '=', ownerId)
+    .where(
+      'id',
+      'in',
+      records.map((record) => record.id),
+    )
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+async function readJson(trx: Store, ownerId: string, ids: string[]): Promise<{ json: string }[]> {
+  if (ids.length === 0) return [];
+  return trx.selectFrom('records').select('json').where('owner_id', '=', ownerId).where('id', 'in', ids).execute();
+}
+
+function rowOf(ownerId: string, record: SyncRecord, stamp: number): Tables['records'] {
+  const json = JSON.stringify(record);
+  return {
+    owner_id: ownerId,
+    id: record.id,
+    stamp,
+    bytes: Buffer.byteLength(json),
+    table_name: record.table,
+    updated_at: record.updatedAt,
+    edit_id: record.editId,
+    closed_at: record.table === 'quotes' ? record.closedAt : null,
+    json,
+  };
+}
+
+/** Returns the commit's checkpoint. */
+async function commit(
+  { settings, now }: Backend,
+  trx: Store,
+  owner: Owner,
+  winners: SyncRecord[],
+  held: Map<string, HeldVersion>,
+): Promise<string> {
+  const first = firstStamp(now(), owner.last_stamp);
+  const rows = winners.map((record, index) => rowOf(owner.id, record, first + index));
+  const growth = rows.reduce((sum, row) => sum + row.bytes - (held.get(row.id)?.bytes ?? 0), COMMIT_BYTES);
+  const storedBytes = storedAfter(owner, growth, settings.storageBytes);
+  const checkpoint = randomUUID();
+  await trx
+    .insertInto('records')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['owner_id', 'id']).doUpdateSet(({ ref }) => ({
+        stamp: ref('excluded.stamp'),
+        bytes: ref('excluded.bytes'),
+        updated_at: ref('excluded.updated_at'),
+        edit_id: ref('excluded.edit_id'),
+        closed_at: ref('excluded.closed_at'),
+        json: ref('excluded.json'),
+      })),
+    )
+    .execute();
+  await trx.insertInto('commits').values({ owner_id: owner.id, checkpoint }).execute();
+  await trx
+    .updateTable('owners')
+    .set({ last_stamp: first + rows.length - 1, checkpoint, stored_bytes: storedBytes })
+    .where('id', '=', owner.id)
+    .execute();
+  return checkpoint;
+}
+
+/** Stamps are issued under the owner's lock, so they become visible in order and no pull can pass one by. */
+export function applyPush(backend: Backend, ownerId: string, push: Push): Promise<string> {
+  return withOwnerLock(backend.store, ownerId, async (trx, owner) => {
+    await refuseLostCommit(trx, owner, push.checkpoint);
+    const held = await readHeld(trx, ownerId, push.records);
+    const { winners, supersededIds, accepted, refused } = judgePush(push, held);
+    const checkpoint = winners.length > 0 ? await commit(backend, trx, owner, winners, held) : owner.checkpoint;
+    return replyText<PushReply, 'superseded'>('superseded', await readJson(trx, ownerId, supersededIds), {
+      accepted,
+      refused,
+      checkpoint,
+      serverTime: new Date(backend.now()).toISOString(),
+    });
+  });
+}
