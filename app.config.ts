@@ -1,7 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidStyles } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const IDENTIFIER = 'com.materialsquoting.app';
+const TEAL = '#0A7EA4';
+const MARK = './assets/mark.png';
 
 /** Each variant has its own identifier, so a trial build never touches the data of the real one. */
 const VARIANTS = {
@@ -26,9 +29,25 @@ function chosenVariant(): Variant {
   return variant;
 }
 
+/**
+ * Expo's Android template follows the phone's dark mode, which would put white picker text on the app's white pages,
+ * and opens on a placeholder picture.
+ */
+function withLightAndroidTheme(config: ExpoConfig): ExpoConfig {
+  return withAndroidStyles(config, (mod) => {
+    for (const style of mod.modResults.resources.style ?? []) {
+      if (style.$.name === 'AppTheme') style.$.parent = 'Theme.AppCompat.Light.NoActionBar';
+      if (style.$.name === 'Theme.App.SplashScreen') {
+        style.item = [{ $: { name: 'android:windowBackground' }, _: '@android:color/white' }];
+      }
+    }
+    return mod;
+  });
+}
+
 export default function appConfig(): ExpoConfig {
   const { name, identifier } = chosenVariant();
-  return {
+  return withLightAndroidTheme({
     name,
     slug: 'materials-quoting',
     version,
@@ -36,10 +55,21 @@ export default function appConfig(): ExpoConfig {
     scheme: 'materialsquoting',
     platforms: ['ios', 'android', 'web'],
     orientation: 'portrait',
-    userInterfaceStyle: 'light',
-    ios: { bundleIdentifier: identifier, buildNumber: '1' },
-    android: { package: identifier, versionCode: 1 },
-    web: { name: VARIANTS.production.name, bundler: 'metro', output: 'single' },
+    icon: './assets/icon.png',
+    primaryColor: TEAL,
+    ios: { bundleIdentifier: identifier, buildNumber: '1', userInterfaceStyle: 'light' },
+    android: {
+      package: identifier,
+      versionCode: 1,
+      adaptiveIcon: { foregroundImage: MARK, monochromeImage: MARK, backgroundColor: TEAL },
+    },
+    web: {
+      name: VARIANTS.production.name,
+      bundler: 'metro',
+      output: 'single',
+      favicon: './assets/favicon.png',
+      themeColor: TEAL,
+    },
     plugins: [
       ['expo-sqlite', { useSQLCipher: true }],
       // Keeps the database out of Android's backups, where its key could not follow.
@@ -55,5 +85,5 @@ export default function appConfig(): ExpoConfig {
       'expo-web-browser',
       '@react-native-community/datetimepicker',
     ],
-  };
+  });
 }
