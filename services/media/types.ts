@@ -14,3 +14,40 @@ export interface MediaFiles {
   /** Removes the owner's images, exported PDFs, saved camera draft and image caches. */
   wipe(): Promise<void>;
 }
+
+export interface PixelSize {
+  width: number;
+  height: number;
+}
+
+export type ImageFormat = 'jpeg' | 'png';
+
+export interface EncodedImage {
+  uri: string;
+  base64: string;
+}
+
+/** A decoded image, turned upright. */
+export interface Picture extends PixelSize {
+  /** The first byte of its file, which tells the formats apart. */
+  signature: number | undefined;
+  /** `quality` runs from 0 to 1, and PNG ignores it. */
+  encode(size: PixelSize, format: ImageFormat, quality: number): Promise<EncodedImage>;
+  /** Frees its pixels now: the garbage collector does not see how large they are. */
+  release(): void;
+}
+
+export type PhotoSource = 'camera' | 'gallery';
+
+export type PhotoKind = 'photo' | 'logo';
+
+/** The route that reopens a form with its unsaved edits. */
+export interface ResumeRoute {
+  screen: string;
+  params?: { edits?: object; [name: string]: unknown };
+}
+
+export interface PickerDraft {
+  kind: PhotoKind;
+  resume: ResumeRoute;
+}

@@ -1,0 +1,2 @@
+/** A browser's own file chooser offers the camera where there is one. */
+export const OFFERS_CAMERA: boolean = false;
