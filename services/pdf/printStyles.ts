@@ -3,7 +3,7 @@ import { palette } from '@/styles/tokens';
 // Rules and type carry the design, not fills, so it holds on a printer that leaves backgrounds out.
 export const PRINT_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
-html { -webkit-text-size-adjust: 100%; }
+html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 10pt/1.45 -apple-system, 'Segoe UI', Roboto, 'Noto Sans', sans-serif; color: ${palette.text}; overflow-wrap: anywhere; }
 table { border-collapse: collapse; }
 .typed { white-space: pre-wrap; }
@@ -35,8 +35,9 @@ h1 { font-size: 24pt; line-height: 1.2; letter-spacing: -0.01em; margin-bottom: 
 
 .totals { break-inside: avoid; page-break-inside: avoid; break-before: avoid; padding-top: 10pt; }
 .totals table { margin-left: auto; min-width: 230pt; }
+.totals tr { vertical-align: baseline; }
 .totals th { padding: 3pt 24pt 3pt 0; text-align: left; font-weight: 400; }
-.totals td { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
+.totals td { padding: 3pt 0; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
 .totals tbody tr:last-child > * { padding-bottom: 9pt; border-bottom: 0.75pt solid ${palette.text}; }
 .totals tfoot th { padding-top: 8pt; font-size: 11pt; font-weight: 700; }
 .totals tfoot td { padding-top: 5pt; font-size: 17pt; font-weight: 700; color: ${palette.accent}; }

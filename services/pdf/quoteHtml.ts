@@ -71,7 +71,7 @@ export function quoteHtml(quote: QuoteDocument, images: InlineImages, paper: Pap
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${quote.fileName}</title>
-  <style>${new Markup(pageRule(paper) + PRINT_STYLES)}</style>
+  <style>${new Markup(pageRule(paper, quote.title) + PRINT_STYLES)}</style>
 </head>
 <body>
   ${hasHeader(quote) && header(quote, images)}
