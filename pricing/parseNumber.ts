@@ -48,7 +48,7 @@ export function toAsciiDigits(text: string, decimalMark: DecimalMark): string {
 
 function tidy(typed: string, kind: NumberKind, decimalMark: DecimalMark): string {
   const text = toAsciiDigits(typed, decimalMark)
-    .replace(/[¼-¾⅐-⅞]/g, (sign) => ` ${FRACTION_VALUES[FRACTION_SIGNS.indexOf(sign)]}`)
+    .replace(/[¼-¾⅐-⅞]/g, (sign) => ` ${FRACTION_VALUES[FRACTION_SIGNS.indexOf(sign)]} `)
     .replace(/[’‘ʼ]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();
