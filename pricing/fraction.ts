@@ -12,8 +12,18 @@ export function whole(value: number | bigint): Fraction {
   return { n: BigInt(value), d: 1n };
 }
 
+const SHORT_DENOMINATOR = 1n << 2048n;
+// Hermes throws on a BigInt past 65,536 bits. Stopping short of it gives every device the same answer.
+const LONGEST_DENOMINATOR = 1n << 60000n;
+const HALF_AS_LONG = 1n << 30000n;
+
+/** Over the least common denominator once the terms are long, and without the cost of finding it until then. */
 export function add(a: Fraction, b: Fraction): Fraction {
-  return a.d === b.d ? { n: a.n + b.n, d: a.d } : { n: a.n * b.d + b.n * a.d, d: a.d * b.d };
+  if (a.d === b.d) return { n: a.n + b.n, d: a.d };
+  if (a.d < SHORT_DENOMINATOR && b.d < SHORT_DENOMINATOR) return { n: a.n * b.d + b.n * a.d, d: a.d * b.d };
+  const common = gcd(a.d, b.d);
+  const growth = b.d / common;
+  return { n: a.n * growth + b.n * (a.d / common), d: a.d * growth };
 }
 
 export function subtract(a: Fraction, b: Fraction): Fraction {
@@ -44,7 +54,7 @@ export function asPercent(part: Fraction, base: Fraction): Fraction | null {
 }
 
 export function compare(a: Fraction, b: Fraction): number {
-  const difference = a.n * b.d - b.n * a.d;
+  const difference = subtract(a, b).n;
   return difference === 0n ? 0 : difference < 0n ? -1 : 1;
 }
 
@@ -64,24 +74,22 @@ export function reduce(value: Fraction): Fraction {
   return { n: value.n / common, d: value.d / common };
 }
 
-const SHORT_DENOMINATOR = 1n << 512n;
-// Hermes throws on a BigInt past 65,536 bits. Stopping short of it gives every device the same answer.
-const LONGEST_DENOMINATOR = 1n << 60000n;
+function outgrowsLimit(a: bigint, b: bigint): boolean {
+  return (a > HALF_AS_LONG || b > HALF_AS_LONG) && a > LONGEST_DENOMINATOR / (b / gcd(a, b));
+}
 
-/** Adds over the least common denominator once terms grow long. Null when even that cannot be held. */
+// By halves, because Hermes divides bit by bit: adding 1,000 awkward terms in a row would take it a minute.
+function sumBetween(terms: readonly Fraction[], from: number, to: number): Fraction | null {
+  if (to - from < 2) return terms[from] ?? ZERO;
+  const middle = (from + to) >> 1;
+  const left = sumBetween(terms, from, middle);
+  const right = left && sumBetween(terms, middle, to);
+  return left && right && !outgrowsLimit(left.d, right.d) ? add(left, right) : null;
+}
+
+/** Null when the least common denominator is too long to hold. */
 export function sum(terms: readonly Fraction[]): Fraction | null {
-  let total = ZERO;
-  for (const term of terms) {
-    if (total.d < SHORT_DENOMINATOR && term.d < SHORT_DENOMINATOR) {
-      total = add(total, term);
-      continue;
-    }
-    const common = gcd(total.d, term.d);
-    const growth = term.d / common;
-    if (growth > 1n && total.d > LONGEST_DENOMINATOR / growth) return null;
-    total = { n: total.n * growth + term.n * (total.d / common), d: total.d * growth };
-  }
-  return total;
+  return sumBetween(terms, 0, terms.length);
 }
 
 /** The nearest multiple of `step`. A half goes up, and away from zero below it. */
