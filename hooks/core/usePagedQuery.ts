@@ -6,6 +6,8 @@ const PAGE_ROWS = 40;
 
 export interface Page<Row> {
   rows: Row[];
+  /** Of all the matches, loaded or not. */
+  count: number;
 }
 
 export interface PagedQuery<Data> extends LiveQuery<Data> {

@@ -37,6 +37,10 @@ export async function selectObjects<Row>(
   return JSON.parse(result?.json ?? '[]') as Row[];
 }
 
+export async function countRows(sql: Reader, source: string, ...params: SqlValue[]): Promise<number> {
+  return (await sql.all<{ count: number }>(`SELECT count(*) AS count FROM ${source}`, ...params))[0]?.count ?? 0;
+}
+
 export async function replaceRows(
   sql: Transaction,
   table: string,

@@ -1,6 +1,6 @@
 import type { Material } from '@/models/material';
 import { searchKey } from '@/utils/textKeys';
-import { jsonBoolean, jsonObject, selectObjects } from '../core/bulkSql';
+import { countRows, jsonBoolean, jsonObject, selectObjects } from '../core/bulkSql';
 import type { Reader } from '../core/database';
 
 export interface MaterialRow extends Pick<Material, 'id' | 'name' | 'purchasePrice' | 'packageQty' | 'packageUnit'> {
@@ -23,12 +23,22 @@ const ROW = jsonObject(['id', 'name', 'purchasePrice', 'packageQty', 'packageUni
   ),
 });
 
+const MATCHES = `materials WHERE instr(searchKey, ?) > 0
+  AND (deleted = 0 OR EXISTS (SELECT 1 FROM recipe_lines WHERE live = 1 AND materialId = materials.id))`;
+
 /** The first `limit` matches by name, with deleted materials that a recipe still uses. */
 export function listMaterials(sql: Reader, search: string, limit: number): Promise<MaterialRow[]> {
-  const page = `SELECT * FROM materials WHERE instr(searchKey, ?) > 0
-    AND (deleted = 0 OR EXISTS (SELECT 1 FROM recipe_lines WHERE live = 1 AND materialId = materials.id))
-    ORDER BY searchKey, id LIMIT ?`;
-  return selectObjects(sql, ROW, `(${page}) AS page`, searchKey(search), limit);
+  return selectObjects(
+    sql,
+    ROW,
+    `(SELECT * FROM ${MATCHES} ORDER BY searchKey, id LIMIT ?) AS page`,
+    searchKey(search),
+    limit,
+  );
+}
+
+export function countMaterials(sql: Reader, search: string): Promise<number> {
+  return countRows(sql, MATCHES, searchKey(search));
 }
 
 export function namesOfProductsUsing(sql: Reader, materialId: string): Promise<string[]> {

@@ -3,7 +3,7 @@ import type { QuotedProduct } from '@/models/quoteRules';
 import { exact, type ExactText } from '@/pricing/exactText';
 import type { Fraction } from '@/pricing/fraction';
 import { searchKey } from '@/utils/textKeys';
-import { jsonObject, selectObjects } from '../core/bulkSql';
+import { countRows, jsonObject, selectObjects } from '../core/bulkSql';
 import type { Reader } from '../core/database';
 import { byId } from '../core/records';
 import { readProfile } from './profileQueries';
@@ -17,9 +17,14 @@ export interface ProductRow extends QuotedProduct {
 
 const ROW = jsonObject([...QUOTED_COLUMNS, 'kind', 'totalCost']);
 
+const MATCHES = 'products WHERE deleted = 0 AND instr(searchKey, ?) > 0';
+
 export function listProducts(sql: Reader, search: string, limit: number): Promise<ProductRow[]> {
-  const page = 'SELECT * FROM products WHERE deleted = 0 AND instr(searchKey, ?) > 0 ORDER BY searchKey, id LIMIT ?';
-  return selectObjects(sql, ROW, `(${page})`, searchKey(search), limit);
+  return selectObjects(sql, ROW, `(SELECT * FROM ${MATCHES} ORDER BY searchKey, id LIMIT ?)`, searchKey(search), limit);
+}
+
+export function countProducts(sql: Reader, search: string): Promise<number> {
+  return countRows(sql, MATCHES, searchKey(search));
 }
 
 export interface CostedProduct extends QuotedProduct {

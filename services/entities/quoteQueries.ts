@@ -1,7 +1,7 @@
 import type { Quote, QuoteStatus } from '@/models/quote';
 import type { PriceProblem } from '@/pricing/limits';
 import { searchKey } from '@/utils/textKeys';
-import { jsonBoolean, jsonObject, selectObjects } from '../core/bulkSql';
+import { countRows, jsonBoolean, jsonObject, selectObjects } from '../core/bulkSql';
 import type { Reader } from '../core/database';
 
 /** A status shows its unclosed quotes, and `history` the closed ones. */
@@ -25,6 +25,9 @@ const ROW = jsonObject(['id', 'number', 'customerName', 'date', 'status', 'curre
   sharesNumber: jsonBoolean(hasTwin('page')),
 });
 
+const MATCHES = `quotes WHERE deleted = 0 AND (? IS NULL OR iif(closed, 'history', status) = ?)
+  AND instr(searchKey, ?) > 0`;
+
 /** The first `limit` matches, highest number first. */
 export function listQuotes(
   sql: Reader,
@@ -32,9 +35,12 @@ export function listQuotes(
   search: string,
   limit: number,
 ): Promise<QuoteRow[]> {
-  const page = `SELECT * FROM quotes WHERE deleted = 0 AND (? IS NULL OR iif(closed, 'history', status) = ?)
-    AND instr(searchKey, ?) > 0 ORDER BY number DESC LIMIT ?`;
+  const page = `SELECT * FROM ${MATCHES} ORDER BY number DESC LIMIT ?`;
   return selectObjects(sql, ROW, `(${page}) AS page`, filter, filter, searchKey(search), limit);
+}
+
+export function countQuotes(sql: Reader, filter: QuoteFilter | null, search: string): Promise<number> {
+  return countRows(sql, MATCHES, filter, filter, searchKey(search));
 }
 
 export async function sharesNumber(sql: Reader, quoteId: string): Promise<boolean> {
