@@ -1,6 +1,6 @@
 import type { PriceProblem } from '@/pricing/limits';
 import { priceQuote, type PricedLine, type QuoteTerms, type QuoteTotals } from '@/pricing/quote';
-import type { QuoteInput, QuoteLineInput, QuoteStatus } from './quote';
+import type { QuoteFigures, QuoteInput, QuoteLineInput, QuoteStatus } from './quote';
 
 /** What a quote line takes from its product. */
 export interface QuotedProduct {
@@ -28,6 +28,14 @@ export function isPriced<Line extends { qty: string; unitPrice: number | null }>
 export function totalsOf(quote: QuoteTerms & Pick<QuoteInput, 'lines'>, currency: string): QuoteTotals | null {
   const { lines } = quote;
   return lines.every(isPriced) ? priceQuote(lines, quote, currency) : null;
+}
+
+export type StoredTotals = Pick<QuoteTotals, 'subtotal' | 'discount' | 'net' | 'vat' | 'total'>;
+
+/** The figures as they were stored, which for a closed quote is the only way to read them. */
+export function storedTotals({ subtotal, discount, vat, total }: QuoteFigures): StoredTotals | null {
+  if (subtotal === null || discount === null || vat === null || total === null) return null;
+  return { subtotal, discount, net: subtotal - discount, vat, total };
 }
 
 export function canMove(from: QuoteStatus, to: QuoteStatus): boolean {

@@ -56,6 +56,11 @@ function discountOn(subtotal: bigint, terms: QuoteTerms, step: bigint): { discou
   return { discount: roundHalfUp(isPercent ? percentOf(whole(subtotal), asked) : asked, step), capped: false };
 }
 
+/** The percentage that is taken off, which is what was typed up to the cap. */
+export function appliedDiscountPct(asked: ExactText): ExactText {
+  return compare(exact(asked), HUNDRED) > 0 ? '100' : asked;
+}
+
 /** The one source of every quote figure that the app shows. Null when an amount is past the limit. */
 export function priceQuote(lines: readonly PricedLine[], terms: QuoteTerms, currency: string): QuoteTotals | null {
   const step = roundingStep(currency);

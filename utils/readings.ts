@@ -1,7 +1,7 @@
 import { RULES, type Rule } from '@/models/rules';
 import { PROBLEM_TEXT } from '@/models/quoteRules';
 import { exact, type ExactText } from '@/pricing/exactText';
-import { quantityFieldText } from '@/pricing/format';
+import { moneyFieldText, quantityFieldText } from '@/pricing/format';
 import { isMultipleOf, roundHalfUp } from '@/pricing/fraction';
 import { isPastLimit, LIMITS } from '@/pricing/limits';
 import { centsOf, parseNumber, type NumberFault, type NumberKind } from '@/pricing/parseNumber';
@@ -36,6 +36,10 @@ export function fieldText(text: ExactText): string {
   return quantityFieldText(text, DEVICE_MARKS.decimal);
 }
 
+export function amountFieldText(cents: number, currency: string): string {
+  return moneyFieldText(cents, currency, DEVICE_MARKS.decimal);
+}
+
 function readNumber(text: string, kind: NumberKind, rule?: Rule<ExactText>): Reading<ExactText> {
   const parsed = parseNumber(text, kind, DEVICE_MARKS.decimal);
   if (parsed.fault === null) return ruled(parsed.text, rule);
@@ -44,7 +48,11 @@ function readNumber(text: string, kind: NumberKind, rule?: Rule<ExactText>): Rea
   return { error: `${choices.join(' or ')}?`, choices };
 }
 
-/** For a field where nothing typed means none. */
+/** For a field where nothing typed means none: zero opens as empty, and empty reads as zero. */
+export function blankIfZero(text: string): string {
+  return /[1-9]/.test(text) ? text : '';
+}
+
 export function orZero(text: string): string {
   return text.trim() === '' ? '0' : text;
 }

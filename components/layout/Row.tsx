@@ -15,15 +15,22 @@ export function Row({ spread, wrap, style, children }: RowProps): ReactElement {
 }
 
 interface PairProps {
+  /** How the row is divided, if not in halves. */
+  shares?: readonly [number, number];
   children: ReactNode;
 }
 
-/** Two equal columns, which stack when large text needs the room. */
-export function Pair({ children }: PairProps): ReactElement {
-  const flexBasis = size.halfRow * useWindowDimensions().fontScale;
+/** Two columns, which stack when large text needs the room. */
+export function Pair({ shares = [1, 1], children }: PairProps): ReactElement {
+  const narrowest = 2 * size.halfRow * useWindowDimensions().fontScale;
+  const columnOf = (share: number = 1): ViewStyle => ({
+    flexGrow: share,
+    flexShrink: 1,
+    flexBasis: (narrowest * share) / (shares[0] + shares[1]),
+  });
   return (
     <View style={styles.pair}>
-      {Children.map(children, (child) => child && <View style={[styles.half, { flexBasis }]}>{child}</View>)}
+      {Children.map(children, (child, index) => child && <View style={columnOf(shares[index])}>{child}</View>)}
     </View>
   );
 }
@@ -33,5 +40,4 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,6 +9,13 @@ export interface Question {
   destructive?: boolean;
 }
 
+/** Someone who edits and then taps Duplicate may have meant the edits for the copy alone. */
+export const SAVE_BEFORE_COPY: Question = {
+  title: 'Save your changes first?',
+  message: 'They will be in both the original and the copy.',
+  confirm: 'Save and duplicate',
+};
+
 export type Ask = (question: Question) => Promise<boolean>;
 
 export const AskContext = createContext<Ask | null>(null);

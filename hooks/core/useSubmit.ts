@@ -18,6 +18,11 @@ export function checked<Value>(value: Value | null): Value {
   return value;
 }
 
+/** The message of a failure that belongs at this field. */
+export function failureAt({ failure }: Submission, field: string): string | null {
+  return failure?.field === field ? failure.message : null;
+}
+
 /** A failure is about the draft that caused it, and is dropped when `draft` changes. */
 export function useSubmit(draft?: unknown): Submission {
   const running = useRef(false);

@@ -38,14 +38,15 @@ export function saveMaterial(account: Account, id: string, input: MaterialInput)
   });
 }
 
-export async function refuseIfUsed(sql: Reader, materialId: string): Promise<void> {
-  const users = await namesOfProductsUsing(sql, materialId);
-  if (users.length > 0) throw new Refusal(`It is used by ${namesText(users)}. Take it out of the recipe first.`);
+export function usedByText(productNames: readonly string[]): string {
+  const recipes = productNames.length === 1 ? 'that recipe' : 'those recipes';
+  return `It is used by ${namesText(productNames)}. Take it out of ${recipes} first.`;
 }
 
 export function deleteMaterial(account: Account, id: string): Promise<void> {
   return account.db.write(async (sql) => {
-    await refuseIfUsed(sql, id);
+    const users = await namesOfProductsUsing(sql, id);
+    if (users.length > 0) throw new Refusal(usedByText(users));
     await commitEdit(sql, account, 'materials', id, (previous) => ({ ...mustExist(previous), deleted: true }));
   });
 }

@@ -1,0 +1,40 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { MaterialsScreen } from '@/screens/materials/MaterialsScreen';
+import { ProductsScreen } from '@/screens/products/ProductsScreen';
+import { QuotesScreen } from '@/screens/quotes/QuotesScreen';
+import { palette, size, typography } from '@/styles/tokens';
+import type { TabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Dashboard: 'bar-chart',
+  Quotes: 'request-quote',
+  Products: 'sell',
+  Materials: 'inventory-2',
+  Settings: 'settings',
+};
+
+export function TabNavigator(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const optionsFor = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
+    tabBarAccessibilityLabel: name,
+    tabBarIcon: ({ color }) => <Icon name={ICONS[name]} color={color} />,
+    tabBarInactiveTintColor: palette.secondary,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: typography.caption,
+    // Five labels share one row, which larger text would only cut short.
+    tabBarAllowFontScaling: false,
+    tabBarStyle: { height: size.tabBar + bottom },
+  });
+  return (
+    <Tabs.Navigator screenOptions={({ route }) => optionsFor(route.name)}>
+      <Tabs.Screen name="Quotes" component={QuotesScreen} />
+      <Tabs.Screen name="Products" component={ProductsScreen} />
+      <Tabs.Screen name="Materials" component={MaterialsScreen} />
+    </Tabs.Navigator>
+  );
+}

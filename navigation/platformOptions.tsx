@@ -1,0 +1,8 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { StackRoutes } from './routes';
+
+/** No link opens a screen on a phone. */
+export const linking: LinkingOptions<StackRoutes> | undefined = undefined;
+
+export const backButtonOptions: NativeStackNavigationOptions = { headerBackButtonDisplayMode: 'minimal' };

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/buttons/Button';
+import { PickSheet } from '@/components/dialogs/PickSheet';
+import { FieldError } from '@/components/form/FieldError';
+import { Section } from '@/components/layout/Section';
+import { Hint } from '@/components/ui/AppText';
+import { useAccount } from '@/hooks/core/useAccount';
+import { useCreateAndPick } from '@/hooks/core/useCreateAndPick';
+import { useLineEdits } from '@/hooks/core/useDraft';
+import { usualRecipeUnit, type RecipeLineDraft } from '@/hooks/products/productDraft';
+import type { ProductEditor } from '@/hooks/products/useProductEditor';
+import type { Material } from '@/models/material';
+import { MATERIAL_CATALOG, materialFace } from '../materials/materialCatalog';
+import { RecipeLineTile } from './RecipeLineTile';
+
+interface RecipeSectionProps {
+  editor: ProductEditor;
+  currency: string;
+}
+
+export function RecipeSection({
+  editor: { draft, change, materials, reading },
+  currency,
+}: RecipeSectionProps): ReactElement {
+  const { newId } = useAccount();
+  const [picking, setPicking] = useState(false);
+  const edits = useLineEdits<'lines', RecipeLineDraft>('lines', change);
+  const add = ({ id, packageUnit }: Pick<Material, 'id' | 'packageUnit'>): void =>
+    edits.addLine({ id: newId(), materialId: id, qty: '', unit: usualRecipeUnit(packageUnit) });
+  const create = useCreateAndPick('materials', add);
+
+  return (
+    <Section title="Recipe">
+      {draft.lines.length === 0 ? (
+        <Hint>
+          {draft.kind === 'service'
+            ? 'A service needs no materials: its fixed overhead can be the labour.'
+            : 'Add what goes into one of these.'}
+        </Hint>
+      ) : null}
+      {draft.lines.map((line) =>
+        materials.sought.has(line.materialId) ? (
+          <RecipeLineTile
+            key={line.id}
+            line={line}
+            material={materials.found.get(line.materialId)}
+            currency={currency}
+            edits={edits}
+          />
+        ) : null,
+      )}
+      {reading.linesError ? <FieldError message={reading.linesError} /> : null}
+      <Button title="Add recipe line" kind="dashed" icon="add" onPress={() => setPicking(true)} />
+      {picking ? (
+        <PickSheet
+          noun="material"
+          catalog={MATERIAL_CATALOG}
+          faceOf={materialFace}
+          onPick={(picked) => picked.forEach(add)}
+          onCreate={create}
+          onClose={() => setPicking(false)}
+        />
+      ) : null}
+    </Section>
+  );
+}
