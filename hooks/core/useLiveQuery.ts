@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { Reader } from '@/services/core/database';
+import type { Reader, Topic } from '@/services/core/database';
 import { useAccount } from './useAccount';
 
 export interface LiveQuery<Data> {
@@ -10,8 +10,10 @@ export interface LiveQuery<Data> {
   reload: () => Promise<void>;
 }
 
+const RECORDS: readonly Topic[] = ['records'];
+
 /** Follows the database while its screen is in front. Pass a stable `query`: a new one runs at once. */
-export function useLiveQuery<Data>(query: (sql: Reader) => Promise<Data>): LiveQuery<Data> {
+export function useLiveQuery<Data>(query: (sql: Reader) => Promise<Data>, topics = RECORDS): LiveQuery<Data> {
   const { db } = useAccount();
   const [state, setState] = useState<{ data: Data | undefined; failed: boolean }>({ data: undefined, failed: false });
 
@@ -28,8 +30,8 @@ export function useLiveQuery<Data>(query: (sql: Reader) => Promise<Data>): LiveQ
   useFocusEffect(
     useCallback(() => {
       void reload();
-      return db.subscribe((topic) => topic === 'records' && void reload());
-    }, [db, reload]),
+      return db.subscribe((topic) => topics.includes(topic) && void reload());
+    }, [db, reload, topics]),
   );
 
   return { ...state, reload };

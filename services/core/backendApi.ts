@@ -14,8 +14,7 @@ export interface BackendApi extends SyncApi, MediaApi {
   abort(): void;
 }
 
-/** An image is larger than most batches, and nothing that the owner waits for depends on it. */
-const UPLOAD_TIMEOUT_MS = 90_000;
+const LONGEST_TIMEOUT_MS = 4 * 60_000;
 
 function isUnauthorized(error: unknown): boolean {
   return error instanceof BackendError && error.status === 401;
@@ -62,12 +61,27 @@ export function createBackendApi(
     }
   }
 
+  /** Allows each call twice what the last of its kind took, so that a full page gets through a slow link in the end. */
+  function patientCall(): typeof call {
+    const usual = http.defaults.timeout ?? 0;
+    let timeout = usual;
+    return async (request) => {
+      const start = Date.now();
+      try {
+        return await call({ ...request, timeout });
+      } finally {
+        timeout = Math.min(Math.max(usual, 2 * (Date.now() - start)), LONGEST_TIMEOUT_MS);
+      }
+    };
+  }
+
+  const [push, pull, upload, download] = [patientCall(), patientCall(), patientCall(), patientCall()];
   return {
-    push: (data) => call({ method: 'POST', url: '/sync/push', data }),
-    pull: (params) => call({ url: '/sync/pull', params }),
-    upload: (id, data) => call({ method: 'POST', url: '/media', params: { id }, data, timeout: UPLOAD_TIMEOUT_MS }),
+    push: (data) => push({ method: 'POST', url: '/sync/push', data }),
+    pull: (params) => pull({ url: '/sync/pull', params }),
+    upload: (id, data) => upload({ method: 'POST', url: '/media', params: { id }, data }),
     download: async (id) =>
-      new Uint8Array(await call<ArrayBuffer>({ url: `/media/${encodeURIComponent(id)}`, responseType: 'arraybuffer' })),
+      new Uint8Array(await download<ArrayBuffer>({ url: `/media/${id}`, responseType: 'arraybuffer' })),
     abort: () => controller.abort(),
   };
 }

@@ -12,6 +12,11 @@ export class BackendError extends Error {
   get isPassing(): boolean {
     return this.status === null || this.status === 408 || this.status === 429 || this.status >= 500;
   }
+
+  /** The server will not take what was sent, as when the owner's storage is full. Other calls may still work. */
+  get isRefusal(): boolean {
+    return [400, 409, 413, 415].includes(this.status ?? 0) && this.code !== 'restored';
+  }
 }
 
 /** The backend refused to renew the session, so the owner has to sign in again. */

@@ -13,7 +13,13 @@ function retryDelay(attempts: number): number {
   return Math.min(2 ** attempts * 1000, 30 * 60_000);
 }
 
-async function transfer(account: Account, files: MediaFiles, api: MediaApi, { id, attempts }: Waiting): Promise<void> {
+/** Whether an image reached the server. */
+async function transfer(
+  account: Account,
+  files: MediaFiles,
+  api: MediaApi,
+  { id, attempts }: Waiting,
+): Promise<boolean> {
   const { db } = account;
   // The file decides the way, not the queue: whichever device holds it can give it to the server.
   const body = await files.uploadBody(id);
@@ -21,7 +27,7 @@ async function transfer(account: Account, files: MediaFiles, api: MediaApi, { id
     await (body ? api.upload(id, body) : files.save(id, await api.download(id)));
   } catch (error) {
     if (!(error instanceof BackendError)) throw error;
-    const isRefused = body !== null && !error.isPassing && error.status !== 401;
+    const isRefused = body !== null && error.isRefusal;
     await db.write(async (sql) => {
       await sql.run(
         'UPDATE media SET transfer = ?, attempts = attempts + 1, retryAt = ?, refusal = ? WHERE id = ?',
@@ -33,21 +39,25 @@ async function transfer(account: Account, files: MediaFiles, api: MediaApi, { id
       if (isRefused) sql.announce('syncState');
     });
     if (error.isPassing) throw error;
-    return;
+    return false;
   }
   await db.write(async (sql) => {
     await sql.run('UPDATE media SET transfer = NULL, attempts = 0, retryAt = 0 WHERE id = ?', id);
     sql.announce(body ? 'syncState' : 'media');
   });
+  return body !== null;
 }
 
-/** Moves the images that are due, uploads first. After each one, `shouldYield` may end it so that records go ahead. */
+/**
+ * Moves the images that are due, uploads first, and tells whether any went up. After each one, `shouldYield` may end
+ * it so that records go ahead.
+ */
 export async function transferMedia(
   account: Account,
   files: MediaFiles,
   api: MediaApi,
   shouldYield: () => boolean = () => false,
-): Promise<void> {
+): Promise<boolean> {
   const due = await account.db.read((sql) =>
     sql.all<Waiting>(
       `SELECT id, attempts FROM media WHERE transfer IS NOT NULL AND retryAt <= ? AND refusal IS NULL
@@ -55,8 +65,10 @@ export async function transferMedia(
       account.now(),
     ),
   );
+  let uploaded = false;
   for (const waiting of due) {
-    await transfer(account, files, api, waiting);
-    if (shouldYield()) return;
+    if (await transfer(account, files, api, waiting)) uploaded = true;
+    if (shouldYield()) break;
   }
+  return uploaded;
 }

@@ -1,5 +1,6 @@
 import { TABLE_NAMES, WIRE_LIMITS, type PushReply, type SyncApi, type SyncRecord, type TableName } from '@/models/wire';
 import type { Account } from '../account';
+import { BackendError } from '../backendError';
 import { idList, IN_LIST, jsonObject, selectObjects, updateRows } from '../bulkSql';
 import type { Reader, Transaction } from '../database';
 import { readDeviceState } from '../deviceState';
@@ -62,8 +63,14 @@ async function stillCurrent(sql: Reader, sent: SyncRecord[]): Promise<Set<string
   return current;
 }
 
+async function holdBack(sql: Transaction, refused: PushReply['refused'], current: Set<string>): Promise<void> {
+  const rows = refused.filter(({ id }) => current.has(id)).map(({ id, reason }) => [id, reason]);
+  await updateRows(sql, 'sync_state', ['recordId'], ['refusal'], rows);
+  sql.announce('syncState');
+}
+
 async function settle(sql: Transaction, sent: SyncRecord[], reply: PushReply): Promise<void> {
-  // First, while the losers are still pending: that is how the merge knows an edit that was never sent.
+  // First, while the losers are still pending: that is how the merge knows an edit that the server never held.
   await mergeRecords(sql, reply.superseded);
   const current = await stillCurrent(sql, sent);
   await sql.run(
@@ -71,21 +78,30 @@ async function settle(sql: Transaction, sent: SyncRecord[], reply: PushReply): P
     reply.serverTime,
     idList(reply.accepted.filter((id) => current.has(id))),
   );
-  const refusals = reply.refused.filter(({ id }) => current.has(id)).map(({ id, reason }) => [id, reason]);
-  await updateRows(sql, 'sync_state', ['recordId'], ['refusal'], refusals);
+  await holdBack(sql, reply.refused, current);
   await sql.run('UPDATE device_state SET checkpoint = ?', reply.checkpoint);
-  sql.announce('syncState');
+}
+
+async function pushBatch({ db }: Account, api: SyncApi, records: SyncRecord[]): Promise<void> {
+  const { checkpoint } = await db.read(readDeviceState);
+  try {
+    const reply = await api.push({ records, checkpoint });
+    await db.write((sql) => settle(sql, records, reply));
+  } catch (error) {
+    if (!(error instanceof BackendError && error.isRefusal)) throw error;
+    // A batch refused whole must not keep this device from pulling.
+    const refused = records.map(({ id }) => ({ id, reason: error.message }));
+    await db.write(async (sql) => holdBack(sql, refused, await stillCurrent(sql, records)));
+  }
 }
 
 /** Sends what is pending now. An edit made meanwhile stays pending, for the run that it sets off. */
-export async function pushPending({ db }: Account, api: SyncApi): Promise<void> {
+export async function pushPending(account: Account, api: SyncApi): Promise<void> {
+  const { db } = account;
   const queue = await db.read(readQueue);
   for (let start = 0; start < queue.length; start += WIRE_LIMITS.pushRecords) {
     const queued = queue.slice(start, start + WIRE_LIMITS.pushRecords);
-    for (const records of batchesOf(await db.read((sql) => readQueued(sql, queued)))) {
-      const { checkpoint } = await db.read(readDeviceState);
-      const reply = await api.push({ records, checkpoint });
-      await db.write((sql) => settle(sql, records, reply));
-    }
+    for (const batch of batchesOf(await db.read((sql) => readQueued(sql, queued))))
+      await pushBatch(account, api, batch);
   }
 }

@@ -1,33 +1,43 @@
+import type { SyncRecord, TableName } from '@/models/wire';
 import type { Reader, Transaction } from '../database';
+import { readSyncRecords } from './merge';
 
-export interface Refused {
-  id: string;
-  /** What the owner knows it as: "Material Flour", "Quote #12", "A photo". */
-  label: string;
-  reason: string;
-}
-
-/** What this device holds that the server does not. The counts include the refused. */
+/** What this device holds that the server does not. */
 export interface Unsynced {
   records: number;
   photos: number;
-  refused: Refused[];
+  /** How many of both the server has refused. */
+  refused: number;
 }
 
-const REFUSED = `SELECT recordId AS id, refusal AS reason, CASE tableName
-    WHEN 'materials' THEN (SELECT 'Material ' || name FROM materials WHERE id = recordId)
-    WHEN 'products' THEN (SELECT 'Product ' || name FROM products WHERE id = recordId)
-    WHEN 'quotes' THEN (SELECT 'Quote #' || number FROM quotes WHERE id = recordId)
-    ELSE 'Business profile' END AS label
-  FROM sync_state WHERE pending = 1 AND refusal IS NOT NULL
-  UNION ALL SELECT id, refusal, 'A photo' FROM media WHERE transfer IS NOT NULL AND refusal IS NOT NULL`;
-
 export async function readUnsynced(sql: Reader): Promise<Unsynced> {
-  const [counts] = await sql.all<Omit<Unsynced, 'refused'>>(
-    `SELECT (SELECT count(*) FROM sync_state WHERE pending = 1) AS records,
-      (SELECT count(*) FROM media WHERE transfer = 'upload') AS photos`,
+  const [counts] = await sql.all<Unsynced>(
+    `SELECT records, photos, refusedRecords + refusedPhotos AS refused FROM
+      (SELECT count(*) AS records, count(refusal) AS refusedRecords FROM sync_state WHERE pending = 1),
+      (SELECT count(*) AS photos, count(refusal) AS refusedPhotos FROM media WHERE transfer = 'upload')`,
   );
-  return { records: 0, photos: 0, ...counts, refused: await sql.all<Refused>(REFUSED) };
+  return counts ?? { records: 0, photos: 0, refused: 0 };
+}
+
+export interface Refused {
+  id: string;
+  /** Null for a photo. */
+  record: SyncRecord | null;
+  reason: string;
+}
+
+export async function listRefused(sql: Reader, limit: number): Promise<Refused[]> {
+  const rows = await sql.all<{ id: string; tableName: TableName | null; reason: string }>(
+    `SELECT recordId AS id, tableName, refusal AS reason FROM sync_state WHERE pending = 1 AND refusal IS NOT NULL
+      UNION ALL SELECT id, NULL, refusal FROM media WHERE transfer = 'upload' AND refusal IS NOT NULL LIMIT ?`,
+    limit,
+  );
+  return Promise.all(
+    rows.map(async ({ id, tableName, reason }) => {
+      const [record = null] = tableName ? await readSyncRecords(sql, tableName, [id]) : [];
+      return { id, record, reason };
+    }),
+  );
 }
 
 /** Refused records and images stay out of ordinary runs, so that they are not sent again every few seconds. */

@@ -76,7 +76,8 @@ export function startSync(
       }
       await syncOnce(account, api, (progress) => tell({ progress, problem: null }));
       tell({ problem: null, progress: null, syncedAt: account.now() });
-      await transferMedia(account, account.media, api, () => wanted || stopped);
+      // An upload is a commit, and this device must hear its checkpoint to notice a restore that loses the image.
+      if (await transferMedia(account, account.media, api, () => wanted || stopped)) wanted = true;
       failures = 0;
     } catch (error) {
       const problem = problemOf(error);
