@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Backend } from '../backend';
 import { storedAfter, withOwnerLock } from '../database/owners';
 import type { Store, Tables } from '../database/tables';
@@ -25,6 +26,9 @@ export function saveImage({ store, settings }: Backend, ownerId: string, id: str
       .insertInto('media')
       .values({ owner_id: ownerId, id, ...image })
       .execute();
-    await trx.updateTable('owners').set({ stored_bytes: storedBytes }).where('id', '=', ownerId).execute();
+    // A commit like a push, so that devices notice a restore that lost only an image.
+    const checkpoint = randomUUID();
+    await trx.insertInto('commits').values({ owner_id: ownerId, checkpoint }).execute();
+    await trx.updateTable('owners').set({ checkpoint, stored_bytes: storedBytes }).where('id', '=', ownerId).execute();
   });
 }
