@@ -1,9 +1,13 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { usePickRecovery } from '@/hooks/media/usePickRecovery';
 import { MaterialEditorScreen } from '@/screens/materials/MaterialEditorScreen';
 import { ProductEditorScreen } from '@/screens/products/ProductEditorScreen';
+import { PdfPreviewScreen } from '@/screens/quotes/PdfPreviewScreen';
 import { QuoteEditorScreen } from '@/screens/quotes/QuoteEditorScreen';
+import { DefaultsEditorScreen } from '@/screens/settings/DefaultsEditorScreen';
+import { ProfileEditorScreen } from '@/screens/settings/ProfileEditorScreen';
 import { palette } from '@/styles/tokens';
 import { backButtonOptions, linking } from './platformOptions';
 import type { StackRoutes } from './routes';
@@ -24,13 +28,18 @@ const theme: Theme = {
 };
 
 export function AppNavigator(): ReactElement {
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const recoverPick = usePickRecovery(navigation);
   return (
-    <NavigationContainer theme={theme} linking={linking}>
+    <NavigationContainer ref={navigation} onReady={recoverPick} theme={theme} linking={linking}>
       <Stack.Navigator screenOptions={backButtonOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
         <Stack.Screen name="MaterialEditor" component={MaterialEditorScreen} options={{ title: 'Material' }} />
         <Stack.Screen name="ProductEditor" component={ProductEditorScreen} options={{ title: 'Product' }} />
         <Stack.Screen name="QuoteEditor" component={QuoteEditorScreen} options={{ title: 'Quote' }} />
+        <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} options={{ title: 'PDF preview' }} />
+        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} options={{ title: 'Business profile' }} />
+        <Stack.Screen name="DefaultsEditor" component={DefaultsEditorScreen} options={{ title: 'Defaults' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,9 +2,11 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
 import { MaterialsScreen } from '@/screens/materials/MaterialsScreen';
 import { ProductsScreen } from '@/screens/products/ProductsScreen';
 import { QuotesScreen } from '@/screens/quotes/QuotesScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { palette, size, typography } from '@/styles/tokens';
 import type { TabRoutes } from './routes';
 
@@ -32,9 +34,11 @@ export function TabNavigator(): ReactElement {
   });
   return (
     <Tabs.Navigator screenOptions={({ route }) => optionsFor(route.name)}>
+      <Tabs.Screen name="Dashboard" component={DashboardScreen} />
       <Tabs.Screen name="Quotes" component={QuotesScreen} />
       <Tabs.Screen name="Products" component={ProductsScreen} />
       <Tabs.Screen name="Materials" component={MaterialsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -27,6 +27,8 @@ export const linking: LinkingOptions<StackRoutes> | undefined = {
       ProductEditor: { path: 'products/edit/:id?', ...withoutEdits },
       QuoteEditor: { path: 'quotes/edit/:id?', ...withoutEdits },
       PdfPreview: 'quotes/pdf/:id',
+      ProfileEditor: { path: 'settings/profile', ...withoutEdits },
+      DefaultsEditor: 'settings/defaults',
     },
   },
 };

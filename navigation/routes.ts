@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MaterialDraft } from '@/hooks/materials/materialDraft';
 import type { ProductDraft } from '@/hooks/products/productDraft';
 import type { QuoteDraft } from '@/hooks/quotes/quoteDraft';
+import type { HeaderDraft } from '@/hooks/settings/profileDrafts';
 
 export type TabRoutes = {
   Dashboard: undefined;
@@ -21,6 +22,8 @@ export type StackRoutes = {
   ProductEditor: EditorParams<ProductDraft>;
   QuoteEditor: EditorParams<QuoteDraft>;
   PdfPreview: { id: string };
+  ProfileEditor: { edits?: Partial<HeaderDraft> } | undefined;
+  DefaultsEditor: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

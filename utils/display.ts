@@ -23,7 +23,7 @@ export function amount(cents: number, currency: string): string {
 }
 
 /** With the currency's symbol. */
-export function money(cents: number, currency: string): string {
+export function money(cents: number | bigint, currency: string): string {
   return moneyText(cents, currency, DEVICE_MARKS);
 }
 

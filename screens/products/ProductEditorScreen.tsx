@@ -5,6 +5,7 @@ import { EditorActions } from '@/components/buttons/EditorActions';
 import { NO_FIGURE } from '@/components/data/FigureRow';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { Field } from '@/components/form/Field';
+import { PhotoField } from '@/components/form/PhotoField';
 import { TextField } from '@/components/form/TextField';
 import { EditorLayout } from '@/components/layout/EditorLayout';
 import { Loaded } from '@/components/layout/Loaded';
@@ -73,6 +74,12 @@ function ProductForm({ stored, edits }: ProductFormProps): ReactElement {
       <MarkupsCard editor={editor} />
       <PricePanel reading={reading} currency={currency} />
       <Card>
+        <PhotoField
+          kind="photo"
+          mediaId={draft.photoPath}
+          onChange={(photoPath) => change({ photoPath })}
+          resume={{ screen: 'ProductEditor', params: { id: stored.id, edits: editor.edits } }}
+        />
         <TextField
           multiline
           label="Description"

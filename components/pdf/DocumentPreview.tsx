@@ -1,0 +1,106 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMediaUri } from '@/hooks/media/useMediaUri';
+import { hasHeader, photosOf, type QuoteDocument } from '@/services/pdf/quoteDocument';
+import { palette, size, space } from '@/styles/tokens';
+import { FigureRow } from '../data/FigureRow';
+import { Pair, Row } from '../layout/Row';
+import { AppText, Hint } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Thumbnail } from '../ui/Thumbnail';
+
+interface DocumentPreviewProps {
+  document: QuoteDocument;
+}
+
+function Letterhead({ document }: DocumentPreviewProps): ReactElement {
+  const logo = useMediaUri(document.logo);
+  return (
+    <View style={styles.letterhead}>
+      {logo ? (
+        <Image
+          accessible
+          accessibilityLabel="Logo"
+          source={{ uri: logo }}
+          contentFit="contain"
+          contentPosition="left"
+          style={styles.logo}
+        />
+      ) : null}
+      {document.businessName ? <AppText variant="title">{document.businessName}</AppText> : null}
+      {document.businessDetails.length > 0 ? <Hint>{document.businessDetails.join('\n')}</Hint> : null}
+    </View>
+  );
+}
+
+function Lines({ document }: DocumentPreviewProps): ReactElement {
+  const hasPhotos = photosOf(document).length > 0;
+  return (
+    <View style={styles.lines}>
+      {document.lines.map(({ name, photo, qty, unitPrice, amount }, position) => (
+        <Row key={position} style={styles.line}>
+          {hasPhotos ? (
+            <View style={styles.photo}>{photo ? <Thumbnail mediaId={photo} size={size.tap} /> : null}</View>
+          ) : null}
+          <View accessible style={styles.lineText}>
+            <AppText>{name}</AppText>
+            <Row wrap>
+              <Hint>{`${qty} × ${unitPrice}`}</Hint>
+              <AppText variant="label" style={styles.amount}>
+                {amount}
+              </AppText>
+            </Row>
+          </View>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+/** The PDF's content in its order, set for a phone's width: a whole page would be too small to read. */
+export function DocumentPreview({ document }: DocumentPreviewProps): ReactElement {
+  const { title, customerName, customerContact, dates, steps, total, notes } = document;
+  return (
+    <Card>
+      {hasHeader(document) ? <Letterhead document={document} /> : null}
+      <AppText variant="figure" role="heading">
+        {title}
+      </AppText>
+      <View>
+        <Hint>Prepared for</Hint>
+        <AppText variant="strong">{customerName}</AppText>
+        {customerContact ? <Hint>{customerContact}</Hint> : null}
+      </View>
+      <Pair>
+        {dates.map(({ label, value }) => (
+          <View key={label} accessible>
+            <Hint>{label}</Hint>
+            <AppText variant="label">{value}</AppText>
+          </View>
+        ))}
+      </Pair>
+      <Lines document={document} />
+      {steps.map((step) => (
+        <FigureRow key={step.label} {...step} />
+      ))}
+      <FigureRow total {...total} />
+      {notes ? (
+        <View>
+          <Hint>Notes</Hint>
+          <AppText variant="small">{notes}</AppText>
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  letterhead: { gap: space.xs, paddingBottom: space.md, borderBottomWidth: 2, borderBottomColor: palette.accent },
+  logo: { width: '70%', height: size.thumbnail },
+  lines: { gap: space.sm },
+  line: { columnGap: space.md, paddingTop: space.sm, borderTopWidth: 1, borderTopColor: palette.cardBorder },
+  photo: { width: size.tap },
+  lineText: { flex: 1 },
+  amount: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});
