@@ -5,7 +5,7 @@ import { fingerprint, isFresh, stampIn } from './staleness.mjs';
 
 const OUTPUT = join(ROOT, 'dist', 'server');
 const INPUTS = ['server', 'models', 'pricing', 'utils', 'package-lock.json', 'tsconfig.json'];
-const ENTRIES = ['local', 'production'];
+const ENTRIES = ['local', 'production', 'backup'];
 
 export async function buildServer() {
   const current = fingerprint((name) => INPUTS.includes(name), readFileSync(new URL(import.meta.url), 'utf8'));

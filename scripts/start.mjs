@@ -1,11 +1,12 @@
-// node scripts/start.mjs <entry>: builds what is stale, then runs one of server/entries in this process.
+// The materials-quoting command for a checkout: it installs and builds first, and keeps its data in .data.
+import { join } from 'node:path';
 import { buildServer } from './buildServer.mjs';
 import { buildWeb } from './buildWeb.mjs';
+import { ROOT } from './commands.mjs';
 import { installDependencies } from './dependencies.mjs';
-
-const [entry] = process.argv.slice(2);
 
 installDependencies();
 await buildServer();
-await buildWeb();
-await import(`../dist/server/${entry}.js`);
+if (process.argv[2] !== 'backup') await buildWeb();
+process.env.DATA_DIR ||= join(ROOT, '.data');
+await import('../bin/materials-quoting.mjs');
