@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { PullReply, PullRequest, PushReply, PushRequest, SyncApi, SyncRecord } from '@/models/wire';
-import { HttpError } from '@/server/httpError';
+import { ReplyError } from '@/server/replyError';
 import {
   cursorOf,
   firstStamp,
@@ -85,7 +85,7 @@ export class MemoryBackend implements SyncApi {
     try {
       reply = answer(input);
     } catch (error) {
-      throw error instanceof HttpError ? new BackendError(error.message, error.status, error.code) : error;
+      throw error instanceof ReplyError ? new BackendError(error.message, error.status, error.code) : error;
     }
     if (failure === 'lostReply') throw new BackendError("Can't reach the server.");
     return reply;

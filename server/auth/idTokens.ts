@@ -1,7 +1,7 @@
 import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 import type { SignInRequest } from '@/models/wire';
-import { HttpError } from '../httpError';
+import { ReplyError } from '../replyError';
 import { ownerIdOf, sha256 } from './hashing';
 
 /** Whose ID tokens the server takes. */
@@ -31,7 +31,7 @@ export function googleIssuer(clientId: string, keySet: URL = GOOGLE_KEYS): Issue
     keys: (header, token) =>
       remote(header, token).catch((error: unknown) => {
         if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys) throw error;
-        throw new HttpError(503, 'signInUnavailable', "The server can't reach Google. Try again.");
+        throw new ReplyError(503, 'signInUnavailable', "The server can't reach Google. Try again.");
       }),
   };
 }
@@ -44,8 +44,8 @@ const claimsSchema = z.object({
   email_verified: z.unknown().optional(),
 });
 
-export function tokenRefusal(): HttpError {
-  return new HttpError(401, 'badToken', 'The sign-in was not accepted. Try again.');
+export function tokenRefusal(): ReplyError {
+  return new ReplyError(401, 'badToken', 'The sign-in was not accepted. Try again.');
 }
 
 async function signedClaims(issuer: Issuer, idToken: string, now: number): Promise<JWTPayload> {

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { AuthConfig } from '@/models/wire';
 import type { Backend } from '../backend';
-import { HttpError } from '../httpError';
+import { ReplyError } from '../replyError';
 import { readInput } from '../input';
 import { verifyIdToken, type Issuer } from './idTokens';
 import { endSession, ownerOfSession, refreshSession, startSession } from './sessions';
@@ -22,7 +22,7 @@ export async function addAuthRoutes(app: FastifyInstance, backend: Backend, issu
   const { googleClientId, signInsPerMinute } = backend.settings;
   await app.register(rateLimit, {
     global: false,
-    errorResponseBuilder: () => new HttpError(429, 'tooManyTries', 'Too many tries. Wait a minute, then try again.'),
+    errorResponseBuilder: () => new ReplyError(429, 'tooManyTries', 'Too many tries. Wait a minute, then try again.'),
   });
   const limited = { config: { rateLimit: { max: signInsPerMinute, timeWindow: 60_000 } } };
 

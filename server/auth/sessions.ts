@@ -4,7 +4,7 @@ import type { SessionReply } from '@/models/wire';
 import type { Backend } from '../backend';
 import { ensureOwner } from '../database/owners';
 import type { Tables } from '../database/tables';
-import { HttpError } from '../httpError';
+import { ReplyError } from '../replyError';
 import { SERVER_LIMITS } from '../limits';
 import type { Settings } from '../settings';
 import { sha256 } from './hashing';
@@ -40,11 +40,11 @@ function replyFor({ owner_id, email, salt }: Session, parent: string, now: numbe
 /** Checked on every call, so that taking an address off the list also ends its sessions. */
 function refuseUnlisted({ allowedEmails }: Settings, email: string | null): void {
   if (allowedEmails && !(email && allowedEmails.includes(email))) {
-    throw new HttpError(401, 'notAllowed', 'This Google account is not allowed on this server.');
+    throw new ReplyError(401, 'notAllowed', 'This Google account is not allowed on this server.');
   }
 }
 
-const sessionEnded = (): HttpError => new HttpError(401, 'unauthorized', 'Sign in again.');
+const sessionEnded = (): ReplyError => new ReplyError(401, 'unauthorized', 'Sign in again.');
 
 function refreshedBy(token: string): (row: ExpressionBuilder<Tables, 'sessions'>) => Expression<SqlBool> {
   const hash = sha256(token);

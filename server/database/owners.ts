@@ -1,4 +1,4 @@
-import { HttpError } from '../httpError';
+import { ReplyError } from '../replyError';
 import type { Store, Tables } from './tables';
 
 export type Owner = Tables['owners'];
@@ -33,7 +33,7 @@ export function withOwnerLock<Result>(
 export function storedAfter(owner: Owner, growth: number, limit: number): number {
   const bytes = owner.stored_bytes + growth;
   if (growth > 0 && bytes > limit) {
-    throw new HttpError(413, 'storageFull', "This account's storage is full. Ask the server's operator for more.");
+    throw new ReplyError(413, 'storageFull', "This account's storage is full. Ask the server's operator for more.");
   }
   return bytes;
 }

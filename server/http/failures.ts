@@ -1,15 +1,15 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ErrorReply } from '@/models/wire';
-import { HttpError } from '../httpError';
+import { ReplyError } from '../replyError';
 
-function refusalFor(error: FastifyError, request: FastifyRequest): HttpError {
-  if (error instanceof HttpError) return error;
+function refusalFor(error: FastifyError, request: FastifyRequest): ReplyError {
+  if (error instanceof ReplyError) return error;
   const status = error.statusCode ?? 500;
   if (status === 413) {
-    return new HttpError(413, 'tooLarge', `The body may be at most ${request.routeOptions.bodyLimit} bytes.`);
+    return new ReplyError(413, 'tooLarge', `The body may be at most ${request.routeOptions.bodyLimit} bytes.`);
   }
-  if (status >= 400 && status < 500) return new HttpError(status, 'badRequest', error.message);
-  return new HttpError(500, 'serverError', 'The server could not do this. Try again.');
+  if (status >= 400 && status < 500) return new ReplyError(status, 'badRequest', error.message);
+  return new ReplyError(500, 'serverError', 'The server could not do this. Try again.');
 }
 
 export function sendFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { HttpError } from '../httpError';
+import { ReplyError } from '../replyError';
 
 const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
 const PROXY_HEADER = /^(forwarded|via|x-real-ip|x-forwarded-.*)$/;
@@ -14,6 +14,6 @@ function isFromThisComputer({ headers }: FastifyRequest): boolean {
 export function refuseOutsiders(app: FastifyInstance): void {
   app.addHook('onRequest', async (request) => {
     if (isFromThisComputer(request)) return;
-    throw new HttpError(403, 'localOnly', 'Local mode serves this computer only. Use production mode to share it.');
+    throw new ReplyError(403, 'localOnly', 'Local mode serves this computer only. Use production mode to share it.');
   });
 }

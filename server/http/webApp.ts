@@ -1,6 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { HttpError } from '../httpError';
+import { ReplyError } from '../replyError';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.[\w.]+$/;
 /** Not the API's and not a file's, so the app's own router reads it. */
@@ -23,6 +23,6 @@ export async function addWebApp(app: FastifyInstance, root: string): Promise<voi
 
   app.setNotFoundHandler((request, reply) => {
     if (['GET', 'HEAD'].includes(request.method) && APP_PATH.test(request.url)) return reply.sendFile('index.html');
-    throw new HttpError(404, 'notFound', 'There is nothing at this address.');
+    throw new ReplyError(404, 'notFound', 'There is nothing at this address.');
   });
 }

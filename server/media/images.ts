@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Backend } from '../backend';
 import { storedAfter, withOwnerLock } from '../database/owners';
 import type { Store, Tables } from '../database/tables';
-import { HttpError } from '../httpError';
+import { ReplyError } from '../replyError';
 
 export type Image = Pick<Tables['media'], 'mime_type' | 'content'>;
 
@@ -20,7 +20,7 @@ export function saveImage({ store, settings }: Backend, ownerId: string, id: str
   return withOwnerLock(store, ownerId, async (trx, owner) => {
     const held = await readImage(trx, ownerId, id);
     if (held?.content.equals(image.content)) return;
-    if (held) throw new HttpError(409, 'idTaken', 'A different image already has this id.');
+    if (held) throw new ReplyError(409, 'idTaken', 'A different image already has this id.');
     const storedBytes = storedAfter(owner, image.content.length, settings.storageBytes);
     await trx
       .insertInto('media')

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { outranks, type Version } from '@/models/record';
 import { WIRE_LIMITS, type PushReply, type SyncRecord, type TableName } from '@/models/wire';
-import { HttpError } from '../httpError';
+import { ReplyError } from '../replyError';
 import { firstFault, readInput } from '../input';
 import { SERVER_LIMITS } from '../limits';
 import { recordSchema } from './recordSchema';
@@ -26,7 +26,7 @@ export interface Push {
 export function readPush(ownerId: string, body: unknown): Push {
   const request = readInput(pushRequest, body);
   if (request.records.length > WIRE_LIMITS.pushRecords) {
-    throw new HttpError(413, 'tooManyRecords', `Push at most ${WIRE_LIMITS.pushRecords} records at a time.`);
+    throw new ReplyError(413, 'tooManyRecords', `Push at most ${WIRE_LIMITS.pushRecords} records at a time.`);
   }
   const best = new Map<string, SyncRecord>();
   const refused: Push['refused'] = [];
@@ -106,6 +106,6 @@ export function cursorOf(stamp: number): string | null {
   return stamp > 0 ? new Date(stamp).toISOString() : null;
 }
 
-export function restoredError(): HttpError {
-  return new HttpError(409, 'restored', 'The server was restored from a backup. Push everything and pull again.');
+export function restoredError(): ReplyError {
+  return new ReplyError(409, 'restored', 'The server was restored from a backup. Push everything and pull again.');
 }

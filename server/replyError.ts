@@ -1,5 +1,5 @@
 /** A refusal whose message is safe to send and to show. */
-export class HttpError extends Error {
+export class ReplyError extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
