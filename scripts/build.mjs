@@ -1,4 +1,5 @@
 // node scripts/build.mjs [server | web]: installs and builds what is missing or stale.
+// It is also `prepare`, the one script that npm runs both for `npm pack` and for an install from git.
 import { buildServer } from './buildServer.mjs';
 import { buildWeb } from './buildWeb.mjs';
 import { installDependencies } from './dependencies.mjs';

@@ -16,12 +16,15 @@ function sqliteLoads() {
 }
 
 export function installDependencies() {
+  // An install ends by running `prepare`, which comes back here and must not start another.
+  if (process.env.MATERIALS_QUOTING_INSTALLING) return;
+  const options = { ...AS_PROGRESS, env: { MATERIALS_QUOTING_INSTALLING: '1' } };
   if (!matchesLockFile()) {
     console.error('Installing dependencies. The first time takes a few minutes.');
-    if (!runNpm(['ci', '--include=dev', '--no-audit', '--no-fund'], AS_PROGRESS)) fail('The install failed.');
+    if (!runNpm(['ci', '--include=dev', '--no-audit', '--no-fund'], options)) fail('The install failed.');
   }
   if (!sqliteLoads()) {
     console.error('Building SQLite for this version of Node.');
-    if (!runNpm(['rebuild', 'better-sqlite3'], AS_PROGRESS)) fail('SQLite could not be built.');
+    if (!runNpm(['rebuild', 'better-sqlite3'], options)) fail('SQLite could not be built.');
   }
 }
