@@ -8,7 +8,7 @@ import { PdfPreviewScreen } from '@/screens/quotes/PdfPreviewScreen';
 import { QuoteEditorScreen } from '@/screens/quotes/QuoteEditorScreen';
 import { DefaultsEditorScreen } from '@/screens/settings/DefaultsEditorScreen';
 import { ProfileEditorScreen } from '@/screens/settings/ProfileEditorScreen';
-import { palette } from '@/styles/tokens';
+import { palette, SYSTEM_FONT } from '@/styles/tokens';
 import { backButtonOptions, linking } from './platformOptions';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -17,6 +17,12 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const theme: Theme = {
   ...DefaultTheme,
+  fonts: {
+    regular: { fontFamily: SYSTEM_FONT, fontWeight: '400' },
+    medium: { fontFamily: SYSTEM_FONT, fontWeight: '500' },
+    bold: { fontFamily: SYSTEM_FONT, fontWeight: '600' },
+    heavy: { fontFamily: SYSTEM_FONT, fontWeight: '700' },
+  },
   colors: {
     ...DefaultTheme.colors,
     primary: palette.accent,

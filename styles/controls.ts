@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { palette, radius, size, space, typography } from './tokens';
+import { palette, radius, size, space, SYSTEM_FONT, typography } from './tokens';
 
 /** The box that every kind of input shares. */
 export const controlStyles = StyleSheet.create({
@@ -11,6 +11,6 @@ export const controlStyles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: palette.page,
   },
-  text: { ...typography.body, color: palette.text },
+  text: { ...typography.body, fontFamily: SYSTEM_FONT, color: palette.text },
   invalid: { borderColor: palette.error },
 });

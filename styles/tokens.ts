@@ -50,6 +50,9 @@ export const size = {
   column: 480,
 } as const;
 
+/** For the parts that a browser or a library would set in a font of its own. */
+export const SYSTEM_FONT = 'System';
+
 export const typography = {
   caption: { fontSize: 12 },
   small: { fontSize: 14 },

@@ -1,5 +1,5 @@
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import { AppProviders } from '@/components/layout/AppProviders';
 import { AccountContext, type OpenAccount } from '@/hooks/core/useAccount';
 import { AppNavigator } from '@/navigation/AppNavigator';
@@ -42,7 +42,13 @@ export async function tap(label: string | RegExp): Promise<void> {
     expect(enabled).toHaveLength(1);
     return enabled[0]!;
   });
-  await settled(() => fireEvent.press(control));
+  await settled(() => void fireEvent.press(control));
+}
+
+/** Presses a button of the open dialog. */
+export async function answer(label: string): Promise<void> {
+  const dialog = await waitFor(() => screen.UNSAFE_getByType(Modal));
+  await settled(() => void fireEvent.press(within(dialog).getByLabelText(label)));
 }
 
 export async function fill(fields: Record<string, string>): Promise<void> {

@@ -7,6 +7,7 @@ import { Button } from '../buttons/Button';
 import { Row } from '../layout/Row';
 import { Field, spokenLabel, type Labelled } from './Field';
 import { useShownError } from './FieldError';
+import { SELECTS_ON_FOCUS } from './focus';
 import { FormContext } from './FormContext';
 
 interface NumberFieldProps extends Labelled {
@@ -53,7 +54,7 @@ export function NumberField({
           autoComplete="off"
           autoCorrect={false}
           autoFocus={autoFocus}
-          selectTextOnFocus
+          selectTextOnFocus={SELECTS_ON_FOCUS}
           value={value}
           onChangeText={onChange}
           onFocus={() => fieldFocused(insert)}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/styles/tokens';
 import { Button } from '../buttons/Button';
 import type { InsertText } from './FormContext';
-import { keepFocus } from './keepFocus';
+import { keepFocus } from './focus';
 
 interface QuantityKeysProps {
   insert: InsertText;

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 import { elevation, palette, radius, size, space } from '@/styles/tokens';
@@ -15,14 +15,13 @@ export function ToastHost({ children }: ToastHostProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <ToastProvider
-      duration={4000}
       offsetBottom={bottom + ABOVE_ADD_BUTTON}
-      renderToast={({ message }) => (
-        <View style={styles.toast}>
+      renderToast={({ message, onHide }) => (
+        <Pressable accessible={false} tabIndex={-1} onPress={onHide} style={styles.toast}>
           <AppText variant="small" color={palette.onAccent} role="status">
             {message}
           </AppText>
-        </View>
+        </Pressable>
       )}
     >
       {children}

@@ -161,7 +161,7 @@ export class AppDriver {
 
   /** Closes the quote whose editor is open. */
   async closeQuote() {
-    await this.tap('Close');
+    await this.tap('Close quote');
     await this.answer('Close quote');
     await expect(this.text('Closed')).toBeVisible();
   }

@@ -58,6 +58,7 @@ export function draftOfQuote(quote: Quote | null, profile: ProfileInput, today: 
     const override = priceOverridden && unitPrice !== null ? amountFieldText(unitPrice, profile.currency) : null;
     return { id, productId, nameSnapshot, photoSnapshot, qty: fieldText(qty), unitPrice, override };
   });
+  const vatRate = fieldText(quote?.vatRate ?? profile.defaultVatRate);
   return {
     customerName: quote?.customerName ?? '',
     customerContact: quote?.customerContact ?? '',
@@ -67,7 +68,8 @@ export function draftOfQuote(quote: Quote | null, profile: ProfileInput, today: 
     lines: lines ?? [],
     discount: quote ? discountDraft(quote, profile.currency) : { type: 'none', text: '' },
     vatEnabled: quote?.vatEnabled ?? false,
-    vatRate: blankIfZero(fieldText(quote?.vatRate ?? profile.defaultVatRate)),
+    // With no default to start from, the rate is asked for: VAT at 0% by oversight would be a wrong total.
+    vatRate: quote?.vatEnabled ? vatRate : blankIfZero(vatRate),
   };
 }
 

@@ -32,6 +32,8 @@ export interface QuoteActions {
   renumber: () => void;
 }
 
+const DOUBLE_TAP_MS = 350;
+
 function duplicateText({ number, lines }: Quote): string {
   const kept = lines.filter((line) => line.priceOverridden).length;
   return `Duplicated as quote #${number}, at current prices.${kept > 0 ? ` Kept ${counted(kept, 'overridden price')}.` : ''}`;
@@ -81,13 +83,15 @@ export function useQuoteActions(
   const mark = async (status: QuoteStatus): Promise<void> => {
     await storeAndStay();
     await setQuoteStatus(account, id, status);
+    // The opposite button takes this one's place, and must not catch the second half of a double tap.
+    await Promise.all([reload(), new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS))]);
   };
 
   const close = async (): Promise<void> => {
     requireComplete();
     const { total } = checked(reading.totals);
     const message = `Its total stays at ${money(total, currency)} whatever your costs do, and it can no longer be edited or marked. This cannot be undone.`;
-    if (!(await ask({ title: `Close this ${quote?.status} quote?`, message, confirm: 'Close quote' }))) return;
+    if (!(await ask({ title: `Close quote #${quote?.number}?`, message, confirm: 'Close quote' }))) return;
     await storeAndStay();
     await closeQuote(account, id, total);
   };

@@ -43,7 +43,7 @@ export function StatusCard({ quote, sharesNumber, actions }: StatusCardProps): R
       )}
       <Pair>
         <Button {...button} title="Duplicate" kind="neutral" onPress={actions.duplicate} />
-        <Button {...button} title="Close" kind="neutral" onPress={actions.close} />
+        <Button {...button} title="Close quote" kind="neutral" onPress={actions.close} />
       </Pair>
     </Card>
   );

@@ -16,6 +16,7 @@ export function VatCard({ form: { draft, change, reading } }: VatCardProps): Rea
         <NumberField
           label="VAT rate %"
           hint="Charged on the subtotal less the discount."
+          autoFocus={draft.vatRate === ''}
           value={draft.vatRate}
           onChange={(vatRate) => change({ vatRate })}
           reading={reading.vatRate}

@@ -1,1 +1,0 @@
-export const keepFocus: object = { onMouseDown: (event: MouseEvent): void => event.preventDefault() };
