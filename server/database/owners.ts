@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ReplyError } from '../replyError';
 import type { Store, Tables } from './tables';
 
@@ -29,11 +30,26 @@ export function withOwnerLock<Result>(
   });
 }
 
-/** What the owner stores after growing by `growth` bytes. */
-export function storedAfter(owner: Owner, growth: number, limit: number): number {
-  const bytes = owner.stored_bytes + growth;
-  if (growth > 0 && bytes > limit) {
+/** What a row of the commit log takes, with its index. It counts as storage, so that the log has a bound too. */
+const COMMIT_BYTES = 160;
+
+export interface Change {
+  addedBytes: number;
+  lastStamp: number;
+}
+
+/** Every write under the owner's lock ends here. Throws if it would pass `storageBytes`, or returns its checkpoint. */
+export async function logCommit(trx: Store, owner: Owner, change: Change, storageBytes: number): Promise<string> {
+  const storedBytes = owner.stored_bytes + change.addedBytes + COMMIT_BYTES;
+  if (storedBytes > Math.max(storageBytes, owner.stored_bytes)) {
     throw new ReplyError(413, 'storageFull', "This account's storage is full. Ask the server's operator for more.");
   }
-  return bytes;
+  const checkpoint = randomUUID();
+  await trx.insertInto('commits').values({ owner_id: owner.id, checkpoint }).execute();
+  await trx
+    .updateTable('owners')
+    .set({ last_stamp: change.lastStamp, checkpoint, stored_bytes: storedBytes })
+    .where('id', '=', owner.id)
+    .execute();
+  return checkpoint;
 }

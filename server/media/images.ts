@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { Backend } from '../backend';
-import { storedAfter, withOwnerLock } from '../database/owners';
+import { logCommit, withOwnerLock } from '../database/owners';
 import type { Store, Tables } from '../database/tables';
 import { ReplyError } from '../replyError';
 
@@ -21,14 +20,12 @@ export function saveImage({ store, settings }: Backend, ownerId: string, id: str
     const held = await readImage(trx, ownerId, id);
     if (held?.content.equals(image.content)) return;
     if (held) throw new ReplyError(409, 'idTaken', 'A different image already has this id.');
-    const storedBytes = storedAfter(owner, image.content.length, settings.storageBytes);
     await trx
       .insertInto('media')
       .values({ owner_id: ownerId, id, ...image })
       .execute();
     // A commit like a push, so that devices notice a restore that lost only an image.
-    const checkpoint = randomUUID();
-    await trx.insertInto('commits').values({ owner_id: ownerId, checkpoint }).execute();
-    await trx.updateTable('owners').set({ checkpoint, stored_bytes: storedBytes }).where('id', '=', ownerId).execute();
+    const change = { addedBytes: image.content.length, lastStamp: owner.last_stamp };
+    await logCommit(trx, owner, change, settings.storageBytes);
   });
 }

@@ -1,14 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { PushReply, SyncRecord } from '@/models/wire';
 import type { Backend } from '../backend';
-import { storedAfter, withOwnerLock, type Owner } from '../database/owners';
+import { logCommit, withOwnerLock, type Owner } from '../database/owners';
 import type { Store, Tables } from '../database/tables';
 import { refuseLostCommit } from './commits';
 import { firstStamp, judgePush, type HeldVersion, type Push } from './protocol';
 import { replyText } from './replyText';
-
-/** What a row of the commit log takes, with its index. It counts as storage, so that the log has a bound too. */
-const COMMIT_BYTES = 160;
 
 async function readHeld(trx: Store, ownerId: string, records: SyncRecord[]): Promise<Map<string, HeldVersion>> {
   if (records.length === 0) return new Map();
@@ -62,9 +58,6 @@ async function commit(
 ): Promise<string> {
   const first = firstStamp(now(), owner.last_stamp);
   const rows = winners.map((record, index) => rowOf(owner.id, record, first + index));
-  const growth = rows.reduce((sum, row) => sum + row.bytes - (held.get(row.id)?.bytes ?? 0), COMMIT_BYTES);
-  const storedBytes = storedAfter(owner, growth, settings.storageBytes);
-  const checkpoint = randomUUID();
   await trx
     .insertInto('records')
     .values(rows)
@@ -79,13 +72,8 @@ async function commit(
       })),
     )
     .execute();
-  await trx.insertInto('commits').values({ owner_id: owner.id, checkpoint }).execute();
-  await trx
-    .updateTable('owners')
-    .set({ last_stamp: first + rows.length - 1, checkpoint, stored_bytes: storedBytes })
-    .where('id', '=', owner.id)
-    .execute();
-  return checkpoint;
+  const addedBytes = rows.reduce((sum, row) => sum + row.bytes - (held.get(row.id)?.bytes ?? 0), 0);
+  return logCommit(trx, owner, { addedBytes, lastStamp: first + rows.length - 1 }, settings.storageBytes);
 }
 
 /** Stamps are issued under the owner's lock, so they become visible in order and no pull can pass one by. */
