@@ -41,6 +41,14 @@ export async function countRows(sql: Reader, source: string, ...params: SqlValue
   return (await sql.all<{ count: number }>(`SELECT count(*) AS count FROM ${source}`, ...params))[0]?.count ?? 0;
 }
 
+// Each row is parsed once, where every mention of json_each's own column would render and parse it again. The OFFSET
+// keeps SQLite from folding the subquery away.
+const GIVEN_ROWS = '(SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0) AS given';
+
+function givenCell(index: number): string {
+  return `given.cells ->> '$[${index}]'`;
+}
+
 export async function replaceRows(
   sql: Transaction,
   table: string,
@@ -48,9 +56,9 @@ export async function replaceRows(
   rows: Cell[][],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const cells = columns.map((_, index) => `value ->> ${index}`);
+  const cells = columns.map((_, index) => givenCell(index));
   await sql.run(
-    `INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) SELECT ${cells.join(', ')} FROM json_each(?)`,
+    `INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) SELECT ${cells.join(', ')} FROM ${GIVEN_ROWS}`,
     JSON.stringify(rows),
   );
 }
@@ -64,10 +72,10 @@ export async function updateRows(
   rows: Cell[][],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const equalities = [...key, ...columns].map((column, index) => `${column} = given.value ->> ${index}`);
+  const equalities = [...key, ...columns].map((column, index) => `${column} = ${givenCell(index)}`);
   const matches = equalities.slice(0, key.length).map((equality) => `${table}.${equality}`);
   await sql.run(
-    `UPDATE ${table} SET ${equalities.slice(key.length).join(', ')} FROM json_each(?) AS given WHERE ${matches.join(' AND ')}`,
+    `UPDATE ${table} SET ${equalities.slice(key.length).join(', ')} FROM ${GIVEN_ROWS} WHERE ${matches.join(' AND ')}`,
     JSON.stringify(rows),
   );
 }
