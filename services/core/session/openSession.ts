@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { timeOrderedId } from '@/utils/ids';
 import { openMediaFiles } from '../../media/mediaFiles';
 import type { MediaFiles } from '../../media/types';
 import type { Account } from '../account';
@@ -27,7 +28,8 @@ export async function openSession(
 ): Promise<OpenSession> {
   const { ownerId } = signedIn;
   const db = await openOwnerDatabase(ownerId);
-  const account = { ownerId, db, media: openMediaFiles(ownerId), now: () => Date.now(), newId: randomUUID };
+  const newId = (): string => timeOrderedId(Date.now(), randomUUID());
+  const account = { ownerId, db, media: openMediaFiles(ownerId), now: () => Date.now(), newId };
 
   let session = signedIn;
   const api = createBackendApi(createHttp(backendAddress()), session, (renewed) => keepSession((session = renewed)));
