@@ -1,20 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import {
-  useCallback,
-  useContext,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormControls } from '@/hooks/core/useFormControls';
 import { useFormScroll } from '@/hooks/core/useFormScroll';
 import type { Submission } from '@/hooks/core/useSubmit';
 import { palette, size, space } from '@/styles/tokens';
-import { FormContext, type FormControls, type InsertText } from '../form/FormContext';
+import { FormContext } from '../form/FormContext';
 import { QuantityKeys } from '../form/QuantityKeys';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
@@ -35,32 +27,9 @@ export function EditorLayout({
   actions,
   children,
 }: EditorLayoutProps): ReactElement {
-  const { scrollRef, contentRef, scrollProps, reveal, revealFocused } = useFormScroll();
-  const [keys, setKeys] = useState<{ insert: InsertText } | null>(null);
-  // Each error's effect runs before this one, in the form's order, so the first to ask is the topmost.
-  const revealed = useRef(false);
-  useEffect(() => {
-    revealed.current = false;
-  }, [attempt]);
-  const fieldBlurred = useCallback(
-    (insert: InsertText | null) => setKeys((shown) => (shown?.insert === insert ? null : shown)),
-    [],
-  );
-  const controls = useMemo<FormControls>(
-    () => ({
-      attempt,
-      revealError: (view) => {
-        if (!revealed.current) reveal(view, size.textArea + size.tap);
-        revealed.current = true;
-      },
-      fieldFocused: (insert) => {
-        setKeys(insert && { insert });
-        revealFocused();
-      },
-      fieldBlurred,
-    }),
-    [attempt, reveal, revealFocused, fieldBlurred],
-  );
+  const scroll = useFormScroll();
+  const { scrollRef, contentRef, scrollProps } = scroll;
+  const { controls, insert } = useFormControls(attempt, scroll);
 
   // The keyboard's position is given in the window's terms, so it matters how much lies above this screen.
   const [height, setHeight] = useState(0);
@@ -80,7 +49,7 @@ export function EditorLayout({
           {failure && !failure.field ? <Notice tint="danger" message={failure.message} /> : null}
           {headline ? (
             <Row spread style={styles.headline}>
-              {keys ? <QuantityKeys insert={keys.insert} /> : null}
+              {insert ? <QuantityKeys insert={insert} /> : null}
               <AppText variant="label">{headline.label}</AppText>
               <AppText variant="section" color={palette.accent} style={styles.figure} testID="headline">
                 {headline.value}

@@ -5,6 +5,7 @@ import { AppDriver } from './appDriver';
 /** `app` is the built web app on a real server, opened on an empty account. An uncaught error fails the test. */
 export const test = base.extend<{ app: AppDriver }, { server: ServerProcess }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to learn which fixtures are needed
     async ({}, provide) => {
       const server = await startServer();
       await provide(server);

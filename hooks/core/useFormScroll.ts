@@ -2,15 +2,19 @@ import { useCallback, useRef, type RefObject } from 'react';
 import { TextInput, type HostInstance, type ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { size } from '@/styles/tokens';
 
-// Room for a field's label above it and its error below.
-const MARGIN = size.textArea;
-
 export interface FormScroll {
   scrollRef: RefObject<ScrollView | null>;
   contentRef: RefObject<View | null>;
   scrollProps: ScrollViewProps;
-  reveal: (target: HostInstance, margin?: number) => void;
-  revealFocused: () => void;
+  /** Scrolls the least that shows `target` with `margin` above and below. */
+  reveal: (target: HostInstance, margin: number) => void;
+  /** For a field of this form that has just taken the focus. */
+  followFocus: () => void;
+}
+
+/** Nothing in a browser, which keeps its own focus in sight. */
+function focusedInput(): HostInstance | undefined {
+  return TextInput.State.currentlyFocusedInput?.();
 }
 
 /** Keeps the field being edited in sight when the keyboard shrinks the form. */
@@ -18,8 +22,9 @@ export function useFormScroll(): FormScroll {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
+  const followed = useRef<HostInstance>(undefined);
 
-  const reveal = useCallback((target: HostInstance, margin: number = MARGIN) => {
+  const reveal = useCallback((target: HostInstance, margin: number) => {
     if (!contentRef.current) return;
     target.measureLayout(contentRef.current, (_x, y, _width, targetHeight) => {
       const { top, height } = viewport.current;
@@ -29,10 +34,9 @@ export function useFormScroll(): FormScroll {
     });
   }, []);
 
-  const revealFocused = useCallback(() => {
-    // A browser keeps its own focus in sight, and its TextInput has no such state.
-    const focused = TextInput.State.currentlyFocusedInput?.();
-    if (focused) reveal(focused, size.tap);
+  const followFocus = useCallback(() => {
+    followed.current = focusedInput();
+    if (followed.current) reveal(followed.current, size.tap);
   }, [reveal]);
 
   const scrollProps: ScrollViewProps = {
@@ -40,9 +44,10 @@ export function useFormScroll(): FormScroll {
     onScroll: ({ nativeEvent }) => void (viewport.current.top = nativeEvent.contentOffset.y),
     onLayout: ({ nativeEvent }) => {
       viewport.current.height = nativeEvent.layout.height;
-      revealFocused();
+      // The keyboard may have come up for a search box in a sheet, which is no reason to move the form.
+      if (followed.current === focusedInput()) followFocus();
     },
   };
 
-  return { scrollRef, contentRef, scrollProps, reveal, revealFocused };
+  return { scrollRef, contentRef, scrollProps, reveal, followFocus };
 }
