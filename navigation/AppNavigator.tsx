@@ -12,6 +12,7 @@ import { palette, SYSTEM_FONT } from '@/styles/tokens';
 import { backButtonOptions, linking } from './platformOptions';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { withSyncBanner } from './withSyncBanner';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -38,8 +39,13 @@ export function AppNavigator(): ReactElement {
   const recoverPick = usePickRecovery(navigation);
   return (
     <NavigationContainer ref={navigation} onReady={recoverPick} theme={theme} linking={linking}>
-      <Stack.Navigator screenOptions={backButtonOptions}>
-        <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+      <Stack.Navigator screenOptions={backButtonOptions} screenLayout={withSyncBanner}>
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          options={{ headerShown: false }}
+          layout={({ children }) => children}
+        />
         <Stack.Screen name="MaterialEditor" component={MaterialEditorScreen} options={{ title: 'Material' }} />
         <Stack.Screen name="ProductEditor" component={ProductEditorScreen} options={{ title: 'Product' }} />
         <Stack.Screen name="QuoteEditor" component={QuoteEditorScreen} options={{ title: 'Quote' }} />

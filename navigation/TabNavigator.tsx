@@ -9,6 +9,7 @@ import { QuotesScreen } from '@/screens/quotes/QuotesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { palette, size, typography } from '@/styles/tokens';
 import type { TabRoutes } from './routes';
+import { withSyncBanner } from './withSyncBanner';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -33,7 +34,7 @@ export function TabNavigator(): ReactElement {
     tabBarStyle: { height: size.tabBar + bottom },
   });
   return (
-    <Tabs.Navigator screenOptions={({ route }) => optionsFor(route.name)}>
+    <Tabs.Navigator screenOptions={({ route }) => optionsFor(route.name)} screenLayout={withSyncBanner}>
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />
       <Tabs.Screen name="Quotes" component={QuotesScreen} />
       <Tabs.Screen name="Products" component={ProductsScreen} />

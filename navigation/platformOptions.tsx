@@ -6,3 +6,6 @@ import type { StackRoutes } from './routes';
 export const linking: LinkingOptions<StackRoutes> | undefined = undefined;
 
 export const backButtonOptions: NativeStackNavigationOptions = { headerBackButtonDisplayMode: 'minimal' };
+
+/** Has the next navigator start from its first screen, as it always does on a phone. */
+export function forgetRoute(): void {}

@@ -40,3 +40,7 @@ function BackButton(): ReactElement {
 
 /** The library's own back button is 30 wide in a browser. */
 export const backButtonOptions: NativeStackNavigationOptions = { headerLeft: () => <BackButton /> };
+
+export function forgetRoute(): void {
+  window.history.replaceState(null, '', '/');
+}

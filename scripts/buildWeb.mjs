@@ -1,5 +1,5 @@
-import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { AS_PROGRESS, fail, ROOT, runTool } from './commands.mjs';
@@ -21,6 +21,14 @@ async function compress(path) {
   writeFileSync(`${path}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
+/** Tells the service worker which files the app needs in order to open offline. */
+function nameRelease(folder, name) {
+  const paths = readdirSync(folder, { recursive: true }).map((path) => `/${path.replaceAll(sep, '/')}`);
+  const files = paths.filter((path) => /^\/(_expo|assets)\//.test(path) && statSync(join(folder, path)).isFile());
+  const worker = join(folder, 'service-worker.js');
+  writeFileSync(worker, `const RELEASE = ${JSON.stringify({ name, files })};\n${readFileSync(worker, 'utf8')}`);
+}
+
 export async function buildWeb() {
   const settings = Object.entries(process.env).filter(([name]) => BUILD_SETTING.test(name));
   const recipe = readFileSync(new URL(import.meta.url), 'utf8');
@@ -31,6 +39,7 @@ export async function buildWeb() {
   const draft = `${OUTPUT}-draft`;
   const args = ['export', '--platform', 'web', '--output-dir', draft];
   if (!runTool('expo', args, { ...AS_PROGRESS, env: { EXPO_OFFLINE: '1' } })) fail('The web build failed.');
+  nameRelease(draft, current);
   const files = readdirSync(draft, { recursive: true }).filter((path) => COMPRESSIBLE.test(path));
   await Promise.all(files.map((path) => compress(join(draft, path))));
   writeFileSync(stampIn(draft), current);

@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen, waitFor, within } from '@tes
 import { Modal, Platform } from 'react-native';
 import { AppProviders } from '@/components/layout/AppProviders';
 import { AccountContext, type OpenAccount } from '@/hooks/core/useAccount';
+import { SessionActionsContext } from '@/hooks/session/useSessionActions';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import type { Account } from '@/services/core/account';
 import { openMediaFiles } from '@/services/media/mediaFiles';
@@ -16,7 +17,9 @@ export async function renderApp(given?: Account | OpenAccount): Promise<OpenAcco
   render(
     <AppProviders>
       <AccountContext value={account}>
-        <AppNavigator />
+        <SessionActionsContext value={{ syncNow: jest.fn(), signOut: jest.fn() }}>
+          <AppNavigator />
+        </SessionActionsContext>
       </AccountContext>
     </AppProviders>,
   );

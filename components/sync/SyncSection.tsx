@@ -49,7 +49,7 @@ export function SyncSection(): ReactElement {
     const confirmed = await ask({
       title: 'Sign out?',
       message: warning ?? 'Everything is synced. Your data leaves this device, and comes back when you sign in again.',
-      confirm: warning ? 'Erase and sign out' : 'Sign out',
+      confirm: warning ? 'Erase and sign out' : 'Yes, sign out',
       destructive: true,
     });
     if (confirmed) signOut();
@@ -74,7 +74,7 @@ export function SyncSection(): ReactElement {
       ))}
       {failure ? <Notice tint="danger" message={failure.message} /> : null}
       <Button title="Sync now" icon="sync" kind="outline" onPress={syncNow} />
-      <Button title="Sign out" icon="logout" kind="danger" onPress={() => submit(confirmSignOut)} />
+      <Button title="Sign out" icon="logout" kind="danger" onPress={() => void submit(confirmSignOut)} />
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 export interface MaterialEntry {
@@ -30,8 +31,19 @@ function startingWith(text: string): RegExp {
 export class AppDriver {
   constructor(readonly page: Page) {}
 
-  async open(url: string) {
+  async open(url: string, account?: string) {
     await this.page.goto(url);
+    await this.signIn(account);
+  }
+
+  /** Local mode gives each `account` its own owner. */
+  async signIn(account: string = randomUUID()) {
+    await this.page.route(
+      '**/auth/local',
+      (route) => route.continue({ postData: { ...route.request().postDataJSON(), account } }),
+      { times: 1 },
+    );
+    await this.tap('Use on this computer');
     await expect(this.page.getByRole('tab', { name: 'Materials' })).toBeVisible();
   }
 

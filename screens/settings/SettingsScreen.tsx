@@ -4,6 +4,7 @@ import { MenuRow } from '@/components/buttons/MenuRow';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScrollPage } from '@/components/layout/ScrollPage';
 import { Section } from '@/components/layout/Section';
+import { SyncSection } from '@/components/sync/SyncSection';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useLiveQuery } from '@/hooks/core/useLiveQuery';
 import type { ProfileInput } from '@/models/profile';
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactElement {
           </Section>
         )}
       </Loaded>
+      <SyncSection />
     </ScrollPage>
   );
 }

@@ -6,6 +6,7 @@ import type { Account } from '../account';
 import { createBackendApi, type Session } from '../backendApi';
 import { openOwnerDatabase, wipeOwnerDatabase } from '../deviceDatabase';
 import { createHttp } from '../http';
+import { keepAppOnDevice } from '../offlineShell';
 import { startSync, type SyncStatus } from '../sync/scheduler';
 import { onWakeUp } from '../sync/wakeUps';
 import { backendAddress } from './backendAddress';
@@ -28,6 +29,7 @@ export async function openSession(
 ): Promise<OpenSession> {
   const { ownerId } = signedIn;
   const db = await openOwnerDatabase(ownerId);
+  keepAppOnDevice();
   const newId = (): string => timeOrderedId(Date.now(), randomUUID());
   const account = { ownerId, db, media: openMediaFiles(ownerId), now: () => Date.now(), newId };
 
