@@ -178,7 +178,7 @@ test('signing out warns of unsynced records and photos, and leaves nothing in th
   await phone.tab('Settings');
   await phone.tap('Sign out');
   await expect(phone.dialog).toContainText('Not synced yet: 2 changes and 1 photo.');
-  await phone.answer('Erase and sign out');
+  await phone.answer('Erase anyway');
   await expect(phone.button('Continue with Google')).toBeVisible();
   const left = await storedText(phone);
   expect(['Secret spice', ownerId].filter((trace) => left.includes(trace))).toEqual([]);

@@ -217,7 +217,7 @@ test('signing out warns of unsynced work, then wipes the records, the photos, th
   await tap('Sign out');
   await screen.findByText(/^Not synced yet/);
   connection.online = true;
-  fireEvent.press(screen.getByLabelText('Erase and sign out'));
+  fireEvent.press(screen.getByLabelText('Erase anyway'));
   await screen.findByText('Continue with Google');
   expect([filesIn(Paths.document), secureStore.size]).toEqual([[], 0]);
 

@@ -29,3 +29,25 @@ export async function twoDevices(pageRecords?: number) {
   };
   return { server, phone, tablet, sync };
 }
+
+/** Both devices hold the bakery. */
+export async function sharedBakery() {
+  const world = await twoDevices();
+  const ids = await addBakery(world.phone);
+  const syncBoth = () => world.sync(world.phone, world.tablet, world.phone);
+  await syncBoth();
+  return { ...world, ...ids, syncBoth };
+}
+
+/** The tablet puts Sugar in Bread while the phone, which cannot know that, changes Sugar. */
+export async function addSugarWhile(change: (phone: Account, sugar: string) => Promise<unknown>) {
+  const world = await sharedBakery();
+  const sugar = randomUUID();
+  await saveMaterial(world.phone, sugar, materialInput({ name: 'Sugar' }));
+  await world.syncBoth();
+  await saveProduct(world.tablet, world.bread, productInput({ lines: [recipeLine(sugar, '100', 'g')] }));
+  await change(world.phone, sugar);
+  await world.syncBoth();
+  return { ...world, sugar };
+}
+

@@ -49,7 +49,7 @@ export function SyncSection(): ReactElement {
     const confirmed = await ask({
       title: 'Sign out?',
       message: warning ?? 'Everything is synced. Your data leaves this device, and comes back when you sign in again.',
-      confirm: warning ? 'Erase and sign out' : 'Yes, sign out',
+      confirm: warning ? 'Erase anyway' : 'Yes, sign out',
       destructive: true,
     });
     if (confirmed) signOut();

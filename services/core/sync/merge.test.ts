@@ -8,8 +8,8 @@ import { saveProfile } from '@/services/entities/profileCommands';
 import { readProfile } from '@/services/entities/profileQueries';
 import { closeQuote, renumberQuote, saveQuote, setQuoteStatus } from '@/services/entities/quoteCommands';
 import { listQuotes } from '@/services/entities/quoteQueries';
-import { materialInput, productInput, quoteInput, quoteLine, recipeLine } from '@/testing/accounts';
-import { addBakery, twoDevices } from '@/testing/twoDevices';
+import { materialInput, productInput, quoteInput, quoteLine } from '@/testing/accounts';
+import { addSugarWhile, sharedBakery, twoDevices } from '@/testing/twoDevices';
 import type { Account } from '../account';
 import { readRecord } from '../records';
 import { pullChanges } from './pull';
@@ -18,28 +18,8 @@ const materials = ({ db }: Account) => db.read((sql) => listMaterials(sql, '', 9
 const quotes = ({ db }: Account) => db.read((sql) => listQuotes(sql, null, '', 9));
 const lostEdits = ({ db }: Account) => db.read(listLostEdits);
 
-async function sharedBakery() {
-  const world = await twoDevices();
-  const ids = await addBakery(world.phone);
-  const syncBoth = () => world.sync(world.phone, world.tablet, world.phone);
-  await syncBoth();
-  return { ...world, ...ids, syncBoth };
-}
-
-/** The tablet puts Sugar in Bread while the phone, which cannot know that, changes Sugar. */
-async function useSugarWhile(change: (phone: Account, sugar: string) => Promise<unknown>) {
-  const world = await sharedBakery();
-  const sugar = randomUUID();
-  await saveMaterial(world.phone, sugar, materialInput({ name: 'Sugar' }));
-  await world.syncBoth();
-  await saveProduct(world.tablet, world.bread, productInput({ lines: [recipeLine(sugar, '100', 'g')] }));
-  await change(world.phone, sugar);
-  await world.syncBoth();
-  return { ...world, sugar };
-}
-
 test('a deleted material that is still used goes on pricing', async () => {
-  const { phone, tablet } = await useSugarWhile(deleteMaterial);
+  const { phone, tablet } = await addSugarWhile(deleteMaterial);
   for (const device of [phone, tablet]) {
     expect(await materials(device)).toMatchObject([{ name: 'Flour' }, { name: 'Sugar', deleted: true }]);
     expect(await quotes(device)).toMatchObject([{ total: 20000 }]);
@@ -48,7 +28,7 @@ test('a deleted material that is still used goes on pricing', async () => {
 
 test('a line that cannot be priced gives its reason, and its quote cannot close until it is mended', async () => {
   const litre = materialInput({ name: 'Sugar', packageUnit: 'l' });
-  const { phone, tablet, quote, sugar, syncBoth } = await useSugarWhile((device, id) =>
+  const { phone, tablet, quote, sugar, syncBoth } = await addSugarWhile((device, id) =>
     saveMaterial(device, id, litre),
   );
   for (const device of [phone, tablet]) {
