@@ -50,4 +50,3 @@ export async function addSugarWhile(change: (phone: Account, sugar: string) => P
   await world.syncBoth();
   return { ...world, sugar };
 }
-

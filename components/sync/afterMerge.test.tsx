@@ -45,16 +45,19 @@ test('two quotes of one number are flagged, and one tap renumbers', async () => 
   ]);
 });
 
-test.each(['Close quote', 'Export PDF'])('a line that cannot be priced gives its reason, and stops %s', async (action) => {
-  const litre = materialInput({ name: 'Sugar', packageUnit: 'l' });
-  await renderApp((await addSugarWhile((device, id) => saveMaterial(device, id, litre))).tablet);
-  await tap('Products');
-  expect(await screen.findByLabelText(/^Bread, /)).toHaveTextContent(/Unit doesn't match material\./);
-  await tap('Quotes');
-  await tap(/Corner Café.*Unit doesn't match material/);
-  await tap(action);
-  expect(await screen.findByText(/^Bread has no price\./)).toBeOnTheScreen();
-});
+test.each(['Close quote', 'Export PDF'])(
+  'a line that cannot be priced gives its reason, and stops %s',
+  async (action) => {
+    const litre = materialInput({ name: 'Sugar', packageUnit: 'l' });
+    await renderApp((await addSugarWhile((device, id) => saveMaterial(device, id, litre))).tablet);
+    await tap('Products');
+    expect(await screen.findByLabelText(/^Bread, /)).toHaveTextContent(/Unit doesn't match material\./);
+    await tap('Quotes');
+    await tap(/Corner Café.*Unit doesn't match material/);
+    await tap(action);
+    expect(await screen.findByText(/^Bread has no price\./)).toBeOnTheScreen();
+  },
+);
 
 describe('an unsent edit to a quote that another device closed', () => {
   const NOTICE = 'Another device replaced your change to quote #1 for Corner Café.';

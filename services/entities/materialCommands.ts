@@ -5,7 +5,7 @@ import { namesText } from '@/utils/wording';
 import type { Account } from '../core/account';
 import type { Reader } from '../core/database';
 import { commitEdit, mustExist } from '../core/edits';
-import { runCheckedChainUpdate, type ChainReport } from './chainUpdate';
+import { runChainUpdate, runCheckedChainUpdate, type ChainReport } from './chainUpdate';
 import { namesOfProductsUsing, TWINS_OF_PARAMS } from './materialQueries';
 
 async function refuseTakenName(sql: Reader, id: string, name: string): Promise<void> {
@@ -26,14 +26,18 @@ function pricingKey({ purchasePrice, packageQty, packageUnit, equivalences }: Ma
 /** Creates, changes or restores a material. Returns what was recalculated if its price, package or equivalences changed. */
 export function saveMaterial(account: Account, id: string, input: MaterialInput): Promise<ChainReport | null> {
   return account.db.write(async (sql) => {
+    let isNew = false;
     let repriced = false;
     await commitEdit(sql, account, 'materials', id, async (previous: Material | null) => {
       // Twins left by a merge can still be edited, as long as the name is not new.
       const keepsName = previous && !previous.deleted && nameKey(previous.name) === nameKey(input.name);
       if (!keepsName) await refuseTakenName(sql, id, input.name);
+      isNew = previous === null;
       repriced = previous !== null && pricingKey(previous) !== pricingKey(input);
       return { ...input, deleted: false };
     });
+    // A pulled recipe may already name a material that this device is only now making.
+    if (isNew) await runChainUpdate(sql, { materials: [id] });
     return repriced ? runCheckedChainUpdate(sql, { materials: [id] }) : null;
   });
 }

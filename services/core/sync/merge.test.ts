@@ -9,7 +9,7 @@ import { readProfile } from '@/services/entities/profileQueries';
 import { closeQuote, renumberQuote, saveQuote, setQuoteStatus } from '@/services/entities/quoteCommands';
 import { listQuotes } from '@/services/entities/quoteQueries';
 import { materialInput, productInput, quoteInput, quoteLine } from '@/testing/accounts';
-import { addSugarWhile, sharedBakery, twoDevices } from '@/testing/twoDevices';
+import { addBakery, addSugarWhile, sharedBakery, twoDevices } from '@/testing/twoDevices';
 import type { Account } from '../account';
 import { readRecord } from '../records';
 import { pullChanges } from './pull';
@@ -135,4 +135,14 @@ describe("an unsent edit that lost to another device's", () => {
     await sync(tablet, phone);
     expect(await lostEdits(phone)).toEqual([]);
   });
+});
+
+test('a product that arrived before its material is priced once the material is saved here', async () => {
+  const { server, phone, tablet, sync } = await twoDevices();
+  const { flour } = await addBakery(phone);
+  server.switches.refusal = ({ id }) => (id === flour ? 'Not today.' : null);
+  await sync(phone, tablet);
+  expect(await quotes(tablet)).toMatchObject([{ problem: 'missing' }]);
+  await saveMaterial(tablet, flour, materialInput());
+  expect(await quotes(tablet)).toMatchObject([{ total: 50000 }]);
 });
