@@ -22,7 +22,7 @@ interface PhotoFieldProps {
 
 export function PhotoField({ kind, mediaId, onChange, resume }: PhotoFieldProps): ReactElement {
   const { busy, failure, choosing, setChoosing, pick } = usePhotoPicker({ kind, resume }, onChange);
-  const start = (): void => (OFFERS_CAMERA ? setChoosing(!choosing) : void pick('gallery'));
+  const start = (): void => (OFFERS_CAMERA ? setChoosing(!choosing) : pick('gallery'));
 
   return (
     <Field label={capitalised(kind)}>

@@ -7,7 +7,7 @@ import { palette, size, space } from '@/styles/tokens';
 import { FigureRow } from '../data/FigureRow';
 import { Pair, Row } from '../layout/Row';
 import { AppText, Hint } from '../ui/AppText';
-import { Card } from '../ui/Card';
+import { cardStyles } from '../ui/Card';
 import { Thumbnail } from '../ui/Thumbnail';
 
 interface DocumentPreviewProps {
@@ -62,7 +62,8 @@ function Lines({ document }: DocumentPreviewProps): ReactElement {
 export function DocumentPreview({ document }: DocumentPreviewProps): ReactElement {
   const { title, customerName, customerContact, dates, steps, total, notes } = document;
   return (
-    <Card>
+    // It holds no control, so a keyboard needs this stop to scroll it.
+    <View testID="document" tabIndex={0} style={cardStyles.card}>
       {hasHeader(document) ? <Letterhead document={document} /> : null}
       <AppText variant="figure" role="heading">
         {title}
@@ -81,9 +82,13 @@ export function DocumentPreview({ document }: DocumentPreviewProps): ReactElemen
         ))}
       </Pair>
       <Lines document={document} />
-      {steps.map((step) => (
-        <FigureRow key={step.label} {...step} />
-      ))}
+      {steps.length > 0 ? (
+        <View style={styles.steps}>
+          {steps.map((step) => (
+            <FigureRow key={step.label} {...step} />
+          ))}
+        </View>
+      ) : null}
       <FigureRow total {...total} />
       {notes ? (
         <View>
@@ -91,7 +96,7 @@ export function DocumentPreview({ document }: DocumentPreviewProps): ReactElemen
           <AppText variant="small">{notes}</AppText>
         </View>
       ) : null}
-    </Card>
+    </View>
   );
 }
 
@@ -100,6 +105,7 @@ const styles = StyleSheet.create({
   logo: { width: '70%', height: size.thumbnail },
   lines: { gap: space.sm },
   line: { columnGap: space.md, paddingTop: space.sm, borderTopWidth: 1, borderTopColor: palette.cardBorder },
+  steps: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderTopColor: palette.cardBorder },
   photo: { width: size.tap },
   lineText: { flex: 1 },
   amount: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },

@@ -11,7 +11,7 @@ export interface PhotoPicker {
   /** Whether the camera and the gallery are on offer. */
   choosing: boolean;
   setChoosing: (choosing: boolean) => void;
-  pick: (source: PhotoSource) => Promise<void>;
+  pick: (source: PhotoSource) => void;
 }
 
 export function usePhotoPicker(draft: PickerDraft, onPicked: (mediaId: string) => void): PhotoPicker {
@@ -19,8 +19,8 @@ export function usePhotoPicker(draft: PickerDraft, onPicked: (mediaId: string) =
   const { busy, failure, submit } = useSubmit();
   const [choosing, setChoosing] = useState(false);
 
-  const pick = (source: PhotoSource): Promise<void> =>
-    submit(async () => {
+  const pick = (source: PhotoSource): void =>
+    void submit(async () => {
       const mediaId = await pickPhoto(account, source, draft);
       setChoosing(false);
       if (mediaId) onPicked(mediaId);

@@ -70,7 +70,7 @@ function DefaultsForm({ profile }: DefaultsFormProps): ReactElement {
         ) : null}
       </Card>
       <Card title="New quotes start with">
-        <NumberField label="VAT rate %" {...bound('defaultVatRate')} />
+        <NumberField label="VAT rate %" hint="Used when you switch VAT on for a quote." {...bound('defaultVatRate')} />
       </Card>
       <Card title="New products start with">
         <Pair>

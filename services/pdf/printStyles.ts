@@ -12,7 +12,7 @@ h2, thead th, .dates dt { font-size: 8pt; font-weight: 600; text-transform: uppe
 
 header { display: flex; justify-content: space-between; align-items: flex-start; gap: 24pt; padding-bottom: 18pt; margin-bottom: 26pt; border-bottom: 1.5pt solid ${palette.accent}; }
 .identity { flex: 1; }
-.logo { display: block; max-width: 190pt; max-height: 64pt; margin-bottom: 8pt; }
+.logo { display: block; max-width: 190pt; max-height: 76pt; margin-bottom: 8pt; }
 .business { font-size: 15pt; font-weight: 700; line-height: 1.25; }
 address { max-width: 45%; font-size: 9pt; font-style: normal; text-align: right; }
 
@@ -30,7 +30,8 @@ h1 { font-size: 24pt; line-height: 1.2; letter-spacing: -0.01em; margin-bottom: 
 .photo img { display: block; width: 40pt; height: 40pt; object-fit: cover; border-radius: 4pt; }
 .lines .name { min-width: 90pt; }
 .lines .figure { width: 1%; padding-left: 22pt; text-align: right; font-variant-numeric: tabular-nums; white-space: nowrap; }
-.lines .long { width: auto; padding-left: 10pt; white-space: normal; }
+.lines .long { padding-left: 10pt; font-size: 7.5pt; }
+.lines .wrapped { min-width: 90pt; white-space: normal; }
 .lines td:last-child { font-weight: 600; }
 
 .totals { break-inside: avoid; page-break-inside: avoid; break-before: avoid; padding-top: 10pt; }

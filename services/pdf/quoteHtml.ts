@@ -7,8 +7,9 @@ import { hasHeader, type DocumentLine, type Labelled, type QuoteDocument } from 
 /** Data addresses by media id. An image that is not among them is left out. */
 export type InlineImages = ReadonlyMap<string, string>;
 
-/** Three figures of this many characters still leave room for the name. A longer one may wrap. */
-const LONGEST_UNBROKEN = 18;
+// A figure broken over two lines can be misread, so a long one is set smaller. Only a quantity can outgrow that too.
+const LONGEST_AT_FULL_SIZE = 16;
+const LONGEST_UNBROKEN = 26;
 
 /** Isolated, so that right-to-left text neither reorders its neighbours nor leaves its column. */
 function typed(text: string): Markup[] {
@@ -38,7 +39,8 @@ function parties({ customerName, customerContact, dates }: QuoteDocument): Marku
 }
 
 function figure(text: string): Markup {
-  return markup`<td class="figure${text.length > LONGEST_UNBROKEN && ' long'}">${text}</td>`;
+  const fit = text.length > LONGEST_UNBROKEN ? 'long wrapped' : text.length > LONGEST_AT_FULL_SIZE && 'long';
+  return markup`<td class="figure ${fit}">${text}</td>`;
 }
 
 function lineTable(lines: DocumentLine[], images: InlineImages): Markup {
