@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { postJson, signIn, clientFor } from '../server/testing/httpClient';
+import { materialInput } from '../testing/accounts';
 import { AppDriver } from './support/appDriver';
 import { expect, test as base } from './support/fixtures';
 
@@ -70,6 +71,31 @@ test('check 10: a material and a photo made offline reach a second device within
   await tablet.tab('Products');
   const photo = tablet.row('Bread').locator('img');
   await expect(photo).toHaveJSProperty('naturalWidth', 1024, { timeout: 60_000 });
+});
+
+test('a long first download shows its progress, then the whole account', async ({ page, server, owner }) => {
+  const session = await signIn(server.url, owner);
+  const time = session.serverTime;
+  const stamps = { ownerId: session.ownerId, createdAt: time, updatedAt: time, editId: randomUUID(), deleted: false };
+  for (let batch = 0; batch < 10; batch++) {
+    const records = Array.from({ length: 500 }, (_, index) => ({
+      table: 'materials' as const,
+      id: randomUUID(),
+      ...stamps,
+      ...materialInput({ name: `Tile ${batch}-${index}` }),
+    }));
+    await clientFor(server.url, session).push({ records });
+  }
+  const app = new AppDriver(page);
+  let pulls = 0;
+  await page.route('**/sync/pull*', async (route) => {
+    if (++pulls === 3) await expect(app.text('Loading your data… 40%')).toBeVisible();
+    await route.continue();
+  });
+  await app.open(server.url, owner);
+  expect(pulls).toBeGreaterThanOrEqual(3);
+  await app.tab('Materials');
+  await expect(app.text(/^5,?000 materials$/)).toBeVisible();
 });
 
 test('the app reopens with its server down, and syncs when it is back', async ({ openDevice, server }) => {

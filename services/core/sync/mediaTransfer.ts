@@ -10,7 +10,7 @@ interface Waiting {
 
 /** A photo usually follows its record within seconds, but never comes if its phone was lost first. */
 function retryDelay(attempts: number): number {
-  return Math.min(2 ** attempts * 1000, 30 * 60_000);
+  return Math.min(2 ** attempts * 1000, 2 * 60_000);
 }
 
 /** Whether an image reached the server. */
