@@ -6,7 +6,7 @@ import { expect, test } from './support/fixtures';
 function storedImages(page: Page) {
   return page.evaluate(async () => {
     const found = [];
-    for (const name of await caches.keys()) {
+    for (const name of (await caches.keys()).filter((cache) => cache.startsWith('media-'))) {
       for (const response of await (await caches.open(name)).matchAll()) {
         const file = await response.blob();
         const bitmap = await createImageBitmap(file);
