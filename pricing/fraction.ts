@@ -99,6 +99,20 @@ export function roundHalfUp(value: Fraction, step: bigint = 1n): bigint {
   return roundHalfUp({ n: value.n, d: value.d * step }) * step;
 }
 
+const FINE = 1n << 32n;
+
+/**
+ * `roundHalfUp` of the sum of terms that are not negative. The exact sum lies between that of the terms cut to 32 binary
+ * places and that plus one place each, so its long denominator is needed only if those two round apart.
+ */
+export function roundedSum(terms: readonly Fraction[], step: bigint): bigint | null {
+  const least = terms.reduce((total, { n, d }) => total + (n * FINE) / d, 0n);
+  const rounded = roundHalfUp({ n: least, d: FINE }, step);
+  if (rounded === roundHalfUp({ n: least + BigInt(terms.length), d: FINE }, step)) return rounded;
+  const total = sum(terms);
+  return total && roundHalfUp(total, step);
+}
+
 export function isMultipleOf(value: Fraction, step: bigint): boolean {
   return value.n % (value.d * step) === 0n;
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { bought, currency, decimal, percent, quantity, quoteTerms } from '@/testing/arbitraries';
-import { expectedPrice, expectedTotals, packagesUsed, UNIT_SIZES, type Bought } from '@/testing/oracle';
+import { expectedCost, expectedPrice, expectedTotals, packagesUsed, UNIT_SIZES, type Bought } from '@/testing/oracle';
 import { over, ratio, times, type Ratio } from '@/testing/ratio';
 import { acceptsUnit, convert } from './conversion';
 import { exact, fractionText, isExactText } from './exactText';
@@ -9,7 +9,7 @@ import { divide, type Fraction } from './fraction';
 import { LIMITS } from './limits';
 import { centsOf, parseNumber } from './parseNumber';
 import { ingredientCost, priceProduct } from './product';
-import { discountForTotal, priceQuote } from './quote';
+import { discountForTotal, priceQuote, quoteCost } from './quote';
 import { unitPriceOf } from './unitPrice';
 import { UNIT_IDS, UNITS, type UnitId } from './units';
 
@@ -134,6 +134,18 @@ test('a quote is totalled as the formulas say', () => {
       expect(priceQuote(lines, terms, code)).toMatchObject(expectedTotals(lines, terms, code));
     }),
   );
+});
+
+test("a quote's cost is the exact sum rounded once, also where thirds and sixths add up to a half", () => {
+  const cost = fc.tuple(fc.nat(300), fc.constantFrom(1, 2, 3, 6, 7)).map(([top, bottom]) => `${top}/${bottom}`);
+  fc.assert(
+    fc.property(fc.array(fc.tuple(fc.constantFrom('1', '3', '1/3'), cost)), currency, (lines, code) => {
+      const costed = lines.map(([amount, each]) => ({ qty: amount, unitCost: exact(each), totalCost: ratio(each) }));
+      expect(quoteCost(costed, code)).toBe(expectedCost(costed, code));
+    }),
+  );
+  const halfACent = ['1/3', '1/6'].map((each) => ({ qty: '1', unitCost: exact(each) }));
+  expect(quoteCost(halfACent, 'USD')).toBe(1);
 });
 
 test('Set total finds the discount that trying every one in turn finds', () => {

@@ -1,6 +1,6 @@
 import { roundingStep } from './currency';
 import { exact, type ExactText } from './exactText';
-import { compare, HUNDRED, multiply, percentOf, roundHalfUp, sum, whole, type Fraction } from './fraction';
+import { compare, HUNDRED, multiply, percentOf, roundedSum, roundHalfUp, whole, type Fraction } from './fraction';
 import { isPastLimit } from './limits';
 
 export const DISCOUNT_TYPES = ['none', 'pct', 'amount'] as const;
@@ -119,7 +119,6 @@ export function quoteCost(lines: readonly CostedLine[], currency: string): numbe
     if (!unitCost) return null;
     costs.push(multiply(exact(qty), unitCost));
   }
-  const total = sum(costs);
-  const cost = total && roundHalfUp(total, roundingStep(currency));
+  const cost = roundedSum(costs, roundingStep(currency));
   return cost === null || isPastLimit(cost) ? null : Number(cost);
 }
