@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { skippedOffscreen } from '@/styles/offscreen';
 import { radius, space } from '@/styles/tokens';
 import { IconButton } from '../buttons/IconButton';
 import { Row } from '../layout/Row';
@@ -36,6 +37,6 @@ export function LineTile({ name, caption, flag, picture, onRemove, children }: L
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: space.sm, padding: space.md, borderRadius: radius.tile },
+  tile: { ...skippedOffscreen, gap: space.sm, padding: space.md, borderRadius: radius.tile },
   heading: { flex: 1, alignItems: 'flex-start' },
 });
