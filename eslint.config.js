@@ -22,6 +22,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The peers are installed only by `npm run bench`.
+    files: ['bench/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^(decimal\\.js|pouchdb|express-pouchdb)$'] }] },
+  },
+  {
     files: ['*.config.js', 'scripts/**'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },

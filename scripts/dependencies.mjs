@@ -2,12 +2,13 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { AS_PROGRESS, fail, readJson, ROOT, runNode, runNpm } from './commands.mjs';
 
-function matchesLockFile() {
+function matchesLockFile(folder) {
   // npm writes this last, so an interrupted install has none.
-  if (!existsSync(join(ROOT, 'node_modules', '.package-lock.json'))) return false;
-  return Object.entries(readJson('package-lock.json').packages).every(([path, { version, optional, link }]) => {
+  if (!existsSync(join(ROOT, folder, 'node_modules', '.package-lock.json'))) return false;
+  return Object.entries(readJson(folder, 'package-lock.json').packages).every(([path, { version, optional, link }]) => {
     if (!path.startsWith('node_modules/') || link) return true;
-    return existsSync(join(ROOT, path, 'package.json')) ? readJson(path, 'package.json').version === version : optional;
+    const manifest = join(folder, path, 'package.json');
+    return existsSync(join(ROOT, manifest)) ? readJson(manifest).version === version : optional;
   });
 }
 
@@ -15,16 +16,22 @@ function sqliteLoads() {
   return runNode(['-e', "new (require('better-sqlite3'))(':memory:')"], { stdio: 'ignore' });
 }
 
+// An install ends by running `prepare`, which comes back here and must not start another.
+const INSTALLING = { ...AS_PROGRESS, env: { MATERIALS_QUOTING_INSTALLING: '1' } };
+
+/** Installs what the lock file in this folder of the project names, unless it is there. */
+export function installPackagesOf(folder) {
+  if (matchesLockFile(folder)) return;
+  console.error('Installing dependencies. The first time takes a few minutes.');
+  const options = { ...INSTALLING, cwd: join(ROOT, folder) };
+  if (!runNpm(['ci', '--include=dev', '--no-audit', '--no-fund'], options)) fail('The install failed.');
+}
+
 export function installDependencies() {
-  // An install ends by running `prepare`, which comes back here and must not start another.
   if (process.env.MATERIALS_QUOTING_INSTALLING) return;
-  const options = { ...AS_PROGRESS, env: { MATERIALS_QUOTING_INSTALLING: '1' } };
-  if (!matchesLockFile()) {
-    console.error('Installing dependencies. The first time takes a few minutes.');
-    if (!runNpm(['ci', '--include=dev', '--no-audit', '--no-fund'], options)) fail('The install failed.');
-  }
+  installPackagesOf('.');
   if (!sqliteLoads()) {
     console.error('Building SQLite for this version of Node.');
-    if (!runNpm(['rebuild', 'better-sqlite3'], options)) fail('SQLite could not be built.');
+    if (!runNpm(['rebuild', 'better-sqlite3'], INSTALLING)) fail('SQLite could not be built.');
   }
 }

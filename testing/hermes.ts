@@ -14,11 +14,13 @@ const BINARIES: Record<string, string> = {
 };
 const PLATFORM = `${process.platform}-${process.arch}`;
 const BINARY = BINARIES[PLATFORM];
+const HERMES = join(ROOT, 'node_modules/hermes-engine-cli', BINARY ?? '');
 
 /** Why Hermes cannot run here, or null when it can. */
 export const NO_HERMES = BINARY ? null : `hermes-engine-cli ships no binary for ${PLATFORM}`;
 
-async function bundle(source: string): Promise<string> {
+/** A script from `source`, a module that reads the global `input` and calls `print` once, with JSON. */
+export async function scriptOf(source: string, input: unknown): Promise<string> {
   const { outputFiles } = await build({
     stdin: { contents: source, resolveDir: ROOT, loader: 'ts' },
     tsconfig: join(ROOT, 'tsconfig.json'),
@@ -28,19 +30,26 @@ async function bundle(source: string): Promise<string> {
   });
   // This Hermes treats let and const as var, so closures in loops need the rewrite that React Native's build applies.
   const options = { babelrc: false, configFile: false, cwd: ROOT, plugins: ['@babel/plugin-transform-block-scoping'] };
-  return transformSync(outputFiles.map(({ text }) => text).join(''), { ...options, compact: true })?.code ?? '';
+  const code = transformSync(outputFiles.map(({ text }) => text).join(''), { ...options, compact: true })?.code;
+  return `var input = JSON.parse(${JSON.stringify(JSON.stringify(input))});\n${code}`;
 }
 
-/** Runs `source`, a module that reads the global `input` and calls `print` once with JSON, and returns what it printed. */
-export async function runOnHermes<Result>(source: string, input: unknown): Promise<Result> {
-  if (NO_HERMES) throw new Error(NO_HERMES);
-  const folder = mkdtempSync(join(tmpdir(), 'hermes-'));
+export type Engine = 'Node' | 'Hermes';
+
+/** Runs the script in a new process, and returns what it printed. */
+export function runScript<Result>(engine: Engine, script: string): Result {
+  const folder = mkdtempSync(join(tmpdir(), 'script-'));
+  const file = join(folder, 'script.js');
+  const run = (command: string, ...flags: string[]): Result =>
+    JSON.parse(execFileSync(command, [...flags, file], { encoding: 'utf8', maxBuffer: 1 << 28 })) as Result;
   try {
-    const script = join(folder, 'script.js');
-    writeFileSync(script, `var input = JSON.parse(${JSON.stringify(JSON.stringify(input))});\n${await bundle(source)}`);
-    const hermes = join(ROOT, 'node_modules/hermes-engine-cli', BINARY ?? '');
-    return JSON.parse(execFileSync(hermes, ['-O', '-w', script], { encoding: 'utf8', maxBuffer: 1 << 28 })) as Result;
+    writeFileSync(file, engine === 'Node' ? `var print = console.log;\n${script}` : script);
+    return engine === 'Node' ? run(process.execPath) : run(HERMES, '-O', '-w');
   } finally {
     rmSync(folder, { recursive: true });
   }
+}
+
+export async function runOnHermes<Result>(source: string, input: unknown): Promise<Result> {
+  return runScript('Hermes', await scriptOf(source, input));
 }
