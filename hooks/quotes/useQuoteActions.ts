@@ -41,7 +41,7 @@ function duplicateText({ number, lines }: Quote): string {
 
 /** Every action stores what is typed first, so that it acts on the quote that the owner sees. */
 export function useQuoteActions(
-  { id, quote }: StoredQuote,
+  { id, quote, profile }: StoredQuote,
   form: QuoteForm,
   reload: () => Promise<void>,
 ): QuoteActions {
@@ -90,7 +90,8 @@ export function useQuoteActions(
   const close = async (): Promise<void> => {
     requireComplete();
     const { total } = checked(reading.totals);
-    const message = `Its total stays at ${money(total, currency)} whatever your costs do, and it can no longer be edited or marked. This cannot be undone.`;
+    const noHeader = profile.name === '' ? ' Its PDF will never show a business name: you have none in Settings.' : '';
+    const message = `Its total stays at ${money(total, currency)} whatever your costs do, and it can no longer be edited or marked. This cannot be undone.${noHeader}`;
     if (!(await ask({ title: `Close quote #${quote?.number}?`, message, confirm: 'Close quote' }))) return;
     await storeAndStay();
     await closeQuote(account, id, total);
