@@ -54,15 +54,14 @@ export function EquivalencesCard({
         <Row spread>
           <View style={styles.heading}>
             <AppText variant="title">Equivalences</AppText>
-            <Hint>
-              {expanded
-                ? `Say how ${draft.name.trim() || 'this material'} converts to another kind of unit, such as 1 cup = 120 g.`
-                : summary}
-            </Hint>
+            {expanded ? null : <Hint>{summary}</Hint>}
           </View>
           <Icon name={expanded ? 'expand-less' : 'expand-more'} />
         </Row>
       </Tappable>
+      {expanded ? (
+        <Hint>{`Say how ${draft.name.trim() || 'this material'} converts to another kind of unit, such as 1 cup = 120 g.`}</Hint>
+      ) : null}
       {expanded
         ? reading.equivalences.map((link, index) => (
             <EquivalenceFields

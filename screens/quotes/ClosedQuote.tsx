@@ -41,7 +41,8 @@ export function ClosedQuote({ quote, sharesNumber, actions }: ClosedQuoteProps):
         </Pair>
       }
     >
-      <View style={styles.hero}>
+      {/* Nothing else here takes the focus, and a keyboard needs it to scroll. */}
+      <View style={styles.hero} tabIndex={0}>
         <AppText variant="hero" color={palette.accent} centered testID="headline">
           {totals && money(totals.total, currency)}
         </AppText>

@@ -23,7 +23,12 @@ export function SignInScreen({ expired, onSignedIn }: SignInScreenProps): ReactE
   return (
     <GateLayout>
       <View style={styles.brand}>
-        <Image source={require('@/assets/icon.png')} accessible={false} alt="" style={styles.icon} />
+        <Image
+          accessibilityLabel="Materials Quoting"
+          source={require('@/assets/icon.png')}
+          accessible={false}
+          style={styles.icon}
+        />
         <AppText variant="figure" role="heading" centered>
           Materials Quoting
         </AppText>
