@@ -42,6 +42,8 @@ export async function commitEdit<Name extends TableName>(
     id,
     table,
   );
+  // Here, so that no crash can leave a kept draft to come back over what was just saved.
+  await sql.run('DELETE FROM drafts WHERE recordId = ?', id);
   sql.announce('edit');
   return record;
 }

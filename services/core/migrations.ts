@@ -56,6 +56,10 @@ const FIRST_SCHEMA = [
   // Unsent edits that another device's version replaced, whole, until the owner takes them back or lets them go.
   'CREATE TABLE lost_edits (editId TEXT PRIMARY KEY, record TEXT NOT NULL) STRICT',
 
+  // The open screens, bottom first, while an editor among them has unsaved changes. They never leave this device.
+  'CREATE TABLE drafts (position INTEGER PRIMARY KEY, recordId TEXT, screen TEXT NOT NULL) STRICT',
+  'CREATE INDEX drafts_by_record ON drafts (recordId)',
+
   `CREATE TABLE device_state (highestQuoteNumber INTEGER NOT NULL, clockOffset INTEGER NOT NULL,
     cursor TEXT, checkpoint TEXT) STRICT`,
   'INSERT INTO device_state (highestQuoteNumber, clockOffset) VALUES (0, 0)',
