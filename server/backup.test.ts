@@ -10,11 +10,10 @@ import { startInstances } from './testing/cluster';
 import { ENGINES, needing, runOnPostgres } from './testing/databases';
 import { clientFor, signIn } from './testing/httpClient';
 import { byId, jpeg, material, Replica } from './testing/records';
-
-const COMMAND = join(__dirname, '..', 'bin', 'materials-quoting.mjs');
+import { builtCommand } from './testing/serverProcess';
 
 function backUpSqlite(env: Record<string, string>, file: string) {
-  execFileSync(process.execPath, [COMMAND, 'backup', file], { env: env as never, stdio: 'pipe' });
+  execFileSync(process.execPath, [builtCommand(), 'backup', file], { env: env as never, stdio: 'pipe' });
 }
 
 function backupFile(t: TestContext): string {

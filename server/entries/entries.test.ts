@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { request, type OutgoingHttpHeaders } from 'node:http';
+import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { test, type TestContext } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -11,7 +12,7 @@ import { sqliteFileIn } from '../database/open';
 import { readSettings } from '../settings';
 import { clientFor, postJson, signIn } from '../testing/httpClient';
 import { jpeg, material, quote } from '../testing/records';
-import { entryPoint, startServer } from '../testing/serverProcess';
+import { builtCommand, startServer } from '../testing/serverProcess';
 
 async function start(t: TestContext, ...args: Parameters<typeof startServer>) {
   const server = await startServer(...args);
@@ -78,8 +79,9 @@ for (const mode of ['local', 'production'] as const) {
 }
 
 test('the production bundle does not contain the local issuer', () => {
-  assert.match(readFileSync(entryPoint('local'), 'utf8'), /SignJWT/);
-  assert.doesNotMatch(readFileSync(entryPoint('production'), 'utf8'), /SignJWT/);
+  const bundle = (name: string) => readFileSync(join(builtCommand(), '..', '..', 'dist', 'server', name), 'utf8');
+  assert.match(bundle('local.js'), /SignJWT/);
+  assert.doesNotMatch(bundle('production.js'), /SignJWT/);
 });
 
 test('it refuses to start, and says why', async (t) => {

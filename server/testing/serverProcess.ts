@@ -5,6 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const ROOT = join(__dirname, '..', '..');
+/** The checkout's `materials-quoting`, unless scripts/checkInstall.mjs names an installed one. */
+const COMMAND = process.env.INSTALLED_COMMAND ?? join(ROOT, 'bin', 'materials-quoting.mjs');
 
 export interface ServerProcess {
   /** The same after a restart. */
@@ -23,11 +25,11 @@ export interface ServerProcess {
 
 let isBuilt = false;
 
-/** The built entry point. The web app is not built here: run `npm run build` first for tests that open it. */
-export function entryPoint(name: string): string {
+/** The web app is not built here: run `npm run build` first for tests that open it. */
+export function builtCommand(): string {
   if (!isBuilt) execFileSync(process.execPath, [join(ROOT, 'scripts', 'build.mjs'), 'server'], { stdio: 'pipe' });
   isBuilt = true;
-  return join(ROOT, 'dist', 'server', `${name}.js`);
+  return COMMAND;
 }
 
 /**
@@ -47,7 +49,8 @@ export async function startServer(
     new Promise<void>((resolve, reject) => {
       const settings = { HOST: '127.0.0.1', PORT: port, DATA_DIR: dataDir, ...env };
       const start = output.length;
-      child = spawn(process.execPath, [entryPoint(mode)], { env: settings as unknown as NodeJS.ProcessEnv });
+      const args = [builtCommand(), ...(mode === 'production' ? ['serve'] : [])];
+      child = spawn(process.execPath, args, { cwd: tmpdir(), env: settings as unknown as NodeJS.ProcessEnv });
       let isReady = false;
       const listen = (chunk: Buffer) => {
         output += chunk;
