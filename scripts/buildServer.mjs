@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from './commands.mjs';
 import { fingerprint, isFresh, stampIn } from './staleness.mjs';
@@ -8,7 +8,7 @@ const INPUTS = ['server', 'models', 'pricing', 'utils', 'package-lock.json', 'ts
 const ENTRIES = ['local', 'production', 'backup'];
 
 export async function buildServer() {
-  const current = fingerprint((name) => INPUTS.includes(name), readFileSync(new URL(import.meta.url), 'utf8'));
+  const current = fingerprint((name) => INPUTS.includes(name), import.meta.url);
   if (isFresh(OUTPUT, current)) return;
   const { build } = await import('esbuild');
   // Each entry is a bundle of its own, so the production one holds no local issuer.

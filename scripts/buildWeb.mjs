@@ -8,7 +8,6 @@ import { fingerprint, isFresh, stampIn } from './staleness.mjs';
 const OUTPUT = join(ROOT, 'dist', 'web');
 const NOT_INPUTS =
   /^(android|bench|bin|dist|docs|e2e|ios|scripts|server|test-results|playwright.*|(jest|eslint)\.config\.js)$/;
-const BUILD_SETTING = /^(EXPO_PUBLIC_|APP_VARIANT$)/;
 const COMPRESSIBLE = /\.(js|css|html|json|wasm|ttf|svg|ico)$/;
 
 async function compress(path) {
@@ -30,15 +29,15 @@ function nameRelease(folder, name) {
 }
 
 export async function buildWeb() {
-  const settings = Object.entries(process.env).filter(([name]) => BUILD_SETTING.test(name));
-  const recipe = readFileSync(new URL(import.meta.url), 'utf8');
-  const current = fingerprint((name) => !NOT_INPUTS.test(name), [recipe, settings.sort()]);
+  const current = fingerprint((name) => !NOT_INPUTS.test(name), import.meta.url);
   if (isFresh(OUTPUT, current)) return;
   console.error('Building the web app.');
   // Built aside, so that a failed build leaves the last good one.
   const draft = `${OUTPUT}-draft`;
   const args = ['export', '--platform', 'web', '--output-dir', draft];
-  if (!runTool('expo', args, { ...AS_PROGRESS, env: { EXPO_OFFLINE: '1' } })) fail('The web build failed.');
+  // The shell may be set up for a phone build, and the web app has no variants.
+  const env = { EXPO_OFFLINE: '1', APP_VARIANT: '' };
+  if (!runTool('expo', args, { ...AS_PROGRESS, env })) fail('The web build failed.');
   nameRelease(draft, current);
   const files = readdirSync(draft, { recursive: true }).filter((path) => COMPRESSIBLE.test(path));
   await Promise.all(files.map((path) => compress(join(draft, path))));

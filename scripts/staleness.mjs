@@ -15,9 +15,9 @@ function sourcesAt(folder, isWanted = () => true) {
     });
 }
 
-/** A hash of `extra` and of the sources under those entries of the project's root that `isWanted` picks. */
-export function fingerprint(isWanted, extra) {
-  const hash = createHash('sha256').update(JSON.stringify(extra));
+/** A hash of the build script at `scriptUrl`, and of the sources under those entries of the project's root that `isWanted` picks. */
+export function fingerprint(isWanted, scriptUrl) {
+  const hash = createHash('sha256').update(readFileSync(new URL(scriptUrl)));
   for (const path of sourcesAt('', isWanted).sort()) hash.update(`\0${path}\0`).update(readFileSync(join(ROOT, path)));
   return hash.digest('hex');
 }
