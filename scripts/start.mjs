@@ -9,4 +9,6 @@ installDependencies();
 await buildServer();
 if (process.argv[2] !== 'backup') await buildWeb();
 process.env.DATA_DIR ||= join(ROOT, '.data');
+// npm runs a script in the package's folder, and INIT_CWD is where the user was.
+process.chdir(process.env.INIT_CWD ?? '.');
 await import('../bin/materials-quoting.mjs');

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFileSync, execSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { copyFileSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { test, type TestContext } from 'node:test';
 import { sqliteFileIn } from './database/open';
 import { startInstances } from './testing/cluster';
@@ -81,4 +81,18 @@ test('a backup overwrites nothing, and is never made from the wrong place', asyn
   const first = readFileSync(file);
   assert.throws(() => backUpSqlite({ DATA_DIR: dataDir }, file), /exists already/);
   assert.deepEqual(readFileSync(file), first);
+});
+
+test('no other user can read the database or its backup', { skip: process.platform === 'win32' }, async (t) => {
+  const [{ dataDir }] = (await startInstances(t, 'sqlite')).servers;
+  backUpSqlite({ DATA_DIR: dataDir }, join(dataDir, 'backup'));
+  const modes = readdirSync(dataDir).map((name) => statSync(join(dataDir, name)).mode & 0o777);
+  assert.deepEqual(modes, [0o600, 0o600, 0o600, 0o600]);
+});
+
+test('npm run backup reads its paths from where it was typed', async (t) => {
+  const [{ dataDir }] = (await startInstances(t, 'sqlite')).servers;
+  const env = { ...process.env, DATA_DIR: '.', DATABASE_URL: '' };
+  execSync(`npm run --prefix "${dirname(__dirname)}" backup -- copy.sqlite`, { cwd: dataDir, env, stdio: 'pipe' });
+  assert(readdirSync(dataDir).includes('copy.sqlite'));
 });

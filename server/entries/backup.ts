@@ -13,8 +13,8 @@ runCommand(async () => {
   if (!existsSync(source)) throw new Error(`There is no database in ${dataDir}. Set DATA_DIR.`);
   if (existsSync(target)) throw new Error(`${target} exists already. Name a new file.`);
 
-  // SQLite fills an empty file and keeps its mode, so the copy is never readable by others.
-  writeFileSync(target, '', { flag: 'wx', mode: 0o600 });
+  // Made first, so that a failure removes no file but this one.
+  writeFileSync(target, '', { flag: 'wx' });
   try {
     const database = new Sqlite(source);
     database.prepare('VACUUM INTO ?').run(target);
