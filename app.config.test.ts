@@ -50,6 +50,12 @@ test.each([
   expect(android.gradleProperties).toContainEqual({ type: 'property', key: 'expo.sqlite.useSQLCipher', value: 'true' });
   expect(application.$['android:dataExtractionRules']).toBe('@xml/secure_store_data_extraction_rules');
   expect(application.activity[0]['intent-filter'][1].data).toContainEqual({ $: { 'android:scheme': scheme } });
+  const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
+  expect(asked.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort()).toEqual([
+    'INTERNET',
+    'READ_EXTERNAL_STORAGE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
   expect(manifest['uses-permission']).toContainEqual({
     $: { 'android:name': 'android.permission.RECORD_AUDIO', 'tools:node': 'remove' },
   });

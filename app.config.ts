@@ -61,6 +61,8 @@ export default function appConfig(): ExpoConfig {
     android: {
       package: identifier,
       versionCode: 1,
+      // Expo's template asks for these, and the app uses neither.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
       adaptiveIcon: { foregroundImage: MARK, monochromeImage: MARK, backgroundColor: TEAL },
     },
     web: {
