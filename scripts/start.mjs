@@ -5,6 +5,12 @@ import { buildWeb } from './buildWeb.mjs';
 import { ROOT } from './commands.mjs';
 import { installDependencies } from './dependencies.mjs';
 
+// npm passes a signal on to its shell only, and Debian's then ends and would leave the server running.
+if (process.env.npm_lifecycle_event) {
+  const shell = process.ppid;
+  setInterval(() => process.ppid === shell || process.kill(process.pid, 'SIGTERM'), 500).unref();
+}
+
 installDependencies();
 await buildServer();
 if (process.argv[2] !== 'backup') await buildWeb();
