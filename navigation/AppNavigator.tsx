@@ -1,7 +1,7 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from '@react-navigation/native';
+import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { usePickRecovery } from '@/hooks/media/usePickRecovery';
+import { QuestionHost } from '@/components/dialogs/QuestionHost';
 import { MaterialEditorScreen } from '@/screens/materials/MaterialEditorScreen';
 import { ProductEditorScreen } from '@/screens/products/ProductEditorScreen';
 import { PdfPreviewScreen } from '@/screens/quotes/PdfPreviewScreen';
@@ -9,7 +9,8 @@ import { QuoteEditorScreen } from '@/screens/quotes/QuoteEditorScreen';
 import { DefaultsEditorScreen } from '@/screens/settings/DefaultsEditorScreen';
 import { ProfileEditorScreen } from '@/screens/settings/ProfileEditorScreen';
 import { palette, SYSTEM_FONT } from '@/styles/tokens';
-import { backButtonOptions, linking } from './platformOptions';
+import { backButtonOptions } from './platformOptions';
+import { ReopeningContainer } from './ReopeningContainer';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { withSyncBanner } from './withSyncBanner';
@@ -34,25 +35,26 @@ const theme: Theme = {
   },
 };
 
+/** Questions are hosted here, so that one owner's never stays open over the sign-in screen. */
 export function AppNavigator(): ReactElement {
-  const navigation = useNavigationContainerRef<StackRoutes>();
-  const recoverPick = usePickRecovery(navigation);
   return (
-    <NavigationContainer ref={navigation} onReady={recoverPick} theme={theme} linking={linking}>
-      <Stack.Navigator screenOptions={backButtonOptions} screenLayout={withSyncBanner}>
-        <Stack.Screen
-          name="Tabs"
-          component={TabNavigator}
-          options={{ headerShown: false }}
-          layout={({ children }) => children}
-        />
-        <Stack.Screen name="MaterialEditor" component={MaterialEditorScreen} options={{ title: 'Material' }} />
-        <Stack.Screen name="ProductEditor" component={ProductEditorScreen} options={{ title: 'Product' }} />
-        <Stack.Screen name="QuoteEditor" component={QuoteEditorScreen} options={{ title: 'Quote' }} />
-        <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} options={{ title: 'PDF preview' }} />
-        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} options={{ title: 'Business profile' }} />
-        <Stack.Screen name="DefaultsEditor" component={DefaultsEditorScreen} options={{ title: 'Defaults' }} />
-      </Stack.Navigator>
-    </NavigationContainer>
+    <QuestionHost>
+      <ReopeningContainer theme={theme}>
+        <Stack.Navigator screenOptions={backButtonOptions} screenLayout={withSyncBanner}>
+          <Stack.Screen
+            name="Tabs"
+            component={TabNavigator}
+            options={{ headerShown: false }}
+            layout={({ children }) => children}
+          />
+          <Stack.Screen name="MaterialEditor" component={MaterialEditorScreen} options={{ title: 'Material' }} />
+          <Stack.Screen name="ProductEditor" component={ProductEditorScreen} options={{ title: 'Product' }} />
+          <Stack.Screen name="QuoteEditor" component={QuoteEditorScreen} options={{ title: 'Quote' }} />
+          <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} options={{ title: 'PDF preview' }} />
+          <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} options={{ title: 'Business profile' }} />
+          <Stack.Screen name="DefaultsEditor" component={DefaultsEditorScreen} options={{ title: 'Defaults' }} />
+        </Stack.Navigator>
+      </ReopeningContainer>
+    </QuestionHost>
   );
 }

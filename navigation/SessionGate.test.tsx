@@ -4,13 +4,13 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { App } from '@/App';
 import { APP_SIGN_IN_ADDRESS } from '@/models/wire';
 import { startServer, type ServerProcess } from '@/server/testing/serverProcess';
 import { openMediaFiles } from '@/services/media/mediaFiles';
 import { CLIENT_ID, connectTo, directHttp } from '@/testing/phone/connection';
-import { fill, tap } from '@/testing/renderApp';
+import { appBecomes, fill, tap } from '@/testing/renderApp';
 
 const OFFLINE = 'Offline – changes saved on this phone.';
 const browser = jest.mocked(openAuthSessionAsync);
@@ -158,7 +158,7 @@ test.each(['a reconnect', 'a return to the app'])('opens offline, and syncs on %
   act(() => {
     if (cause === 'a reconnect')
       [false, true].forEach((isConnected) => lastListener(NetInfo.addEventListener)({ isConnected }));
-    else lastListener(AppState.addEventListener)('active');
+    else appBecomes('active');
   });
   await expectSynced();
   expect(screen.queryByText(OFFLINE)).toBeNull();
@@ -196,6 +196,30 @@ test('an expired session keeps unsynced work for its owner, and another account 
   await signIn();
   await screen.findByText('Secret spice');
   await expectSynced();
+});
+
+test('an editor that was open when the session expired reopens for its owner alone, and its question goes', async () => {
+  render(<App />);
+  await signIn();
+  await expectSynced();
+  await tap('Materials');
+  await tap('Add material');
+  await directHttp(server).post('/auth/sign-out', session());
+  await fill({ Name: 'Secret spice' });
+  await tap('Cancel');
+  await screen.findByText('Discard your changes?');
+  appBecomes('active');
+  await screen.findByText(/^Your sign-in has expired/);
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+
+  await signIn(randomUUID());
+  await expectSynced();
+  await tap('Sign out');
+  await tap('Yes, sign out');
+
+  googleAnswers();
+  await tap('Continue with Google');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Secret spice');
 });
 
 test('signing out warns of unsynced work, then wipes the records, the photos, the key and the session', async () => {

@@ -2,8 +2,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MaterialDraft } from '@/hooks/materials/materialDraft';
 import type { ProductDraft } from '@/hooks/products/productDraft';
-import type { QuoteDraft } from '@/hooks/quotes/quoteDraft';
-import type { HeaderDraft } from '@/hooks/settings/profileDrafts';
 
 export type TabRoutes = {
   Dashboard: undefined;
@@ -20,9 +18,9 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   MaterialEditor: EditorParams<MaterialDraft>;
   ProductEditor: EditorParams<ProductDraft>;
-  QuoteEditor: EditorParams<QuoteDraft>;
+  QuoteEditor: { id?: string } | undefined;
   PdfPreview: { id: string };
-  ProfileEditor: { edits?: Partial<HeaderDraft> } | undefined;
+  ProfileEditor: undefined;
   DefaultsEditor: undefined;
 };
 

@@ -1,5 +1,5 @@
 import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { AppState, Modal, Platform, type AppStateStatus } from 'react-native';
 import { AppProviders } from '@/components/layout/AppProviders';
 import { AccountContext, type OpenAccount } from '@/hooks/core/useAccount';
 import { SessionActionsContext } from '@/hooks/session/useSessionActions';
@@ -26,6 +26,19 @@ export async function renderApp(given?: Account | OpenAccount): Promise<OpenAcco
   await settled(() => undefined);
   await screen.findByLabelText('Materials', { includeHiddenElements: true });
   return account;
+}
+
+/** Ends the app as the system does, with no chance for a last write. */
+export async function endAbruptly({ db }: Account): Promise<void> {
+  const write = jest.spyOn(db, 'write').mockReturnValue(new Promise(() => undefined));
+  screen.unmount();
+  await settled(() => undefined);
+  write.mockRestore();
+}
+
+export function appBecomes(state: AppStateStatus): void {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  calls.forEach(([, listener], index) => results[index]?.value.remove.mock.calls.length === 0 && listener(state));
 }
 
 /** Acts, then lets the database answer and the screen follow. */

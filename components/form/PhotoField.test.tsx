@@ -4,7 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
 import { NOT_AN_IMAGE } from '@/services/media/compress';
 import { cacheFile, imageBytes, imageIn, saves, unreleased } from '@/testing/fakeManipulator';
-import { fill, renderApp, settled, tap } from '@/testing/renderApp';
+import { endAbruptly, fill, renderApp, settled, tap } from '@/testing/renderApp';
 
 jest.mock('expo-image-manipulator', () => jest.requireActual('@/testing/fakeManipulator'));
 jest.mock('expo-image-picker', () => ({
@@ -118,16 +118,18 @@ test('a file that is no image gets a message, and backing out changes nothing', 
   await expectFormKept();
 });
 
-test('a photo that was never saved is gone after the next start, and its form stays shut', async () => {
+test('an unsaved photo outlives a restart for as long as its form has it', async () => {
   picker.launchCameraAsync.mockResolvedValue(picked());
   await tap('Camera');
-  await storedImage();
-  await tap('Remove photo');
-  expect(screen.getByLabelText('Add photo')).toBeOnTheScreen();
+  const { id } = await storedImage();
+  await restart();
+  await expectFormKept();
+  expect(await storedImage()).toMatchObject({ id });
 
+  await tap('Remove photo');
   await restart();
   await waitFor(async () => expect(await account.media.ids()).toEqual([]));
-  expect(screen.queryByLabelText('Name')).toBeNull();
+  expect(await screen.findByLabelText('Add photo')).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {
@@ -135,7 +137,7 @@ if (Platform.OS === 'android') {
     beforeEach(async () => {
       picker.launchCameraAsync.mockReturnValue(new Promise(() => undefined));
       await tap('Camera');
-      screen.unmount();
+      await endAbruptly(account);
     });
 
     test('the form comes back with its text and the photo', async () => {
@@ -148,6 +150,21 @@ if (Platform.OS === 'android') {
       expect(await account.db.read((sql) => sql.all('SELECT name, photoPath FROM products'))).toEqual([
         { name: 'Lemon tart', photoPath: id },
       ]);
+    });
+
+    test('an untouched form comes back too, for the photo', async () => {
+      picker.getPendingResultAsync.mockResolvedValue(null);
+      await renderApp(account);
+      await tap('Save');
+      await tap('Settings');
+      await tap(/^Business profile/);
+      await tap('Add logo');
+      await tap('Camera');
+      await endAbruptly(account);
+
+      picker.getPendingResultAsync.mockResolvedValue(picked());
+      await renderApp(account);
+      expect(await screen.findByLabelText('Change logo')).toBeOnTheScreen();
     });
 
     test('the text comes back even if the photo does not', async () => {

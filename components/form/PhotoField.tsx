@@ -3,7 +3,7 @@ import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 import { usePhotoPicker } from '@/hooks/media/usePhotoPicker';
 import { OFFERS_CAMERA } from '@/services/media/offersCamera';
 import { ALLOW_ACCESS } from '@/services/media/photos';
-import type { PhotoKind, ResumeRoute } from '@/services/media/types';
+import type { PhotoKind } from '@/services/media/types';
 import { palette, size, space } from '@/styles/tokens';
 import { capitalised } from '@/utils/wording';
 import { Button } from '../buttons/Button';
@@ -16,12 +16,10 @@ interface PhotoFieldProps {
   kind: PhotoKind;
   mediaId: string | null;
   onChange: (mediaId: string | null) => void;
-  /** Reopens this form, should Android end the app behind the camera. */
-  resume: ResumeRoute;
 }
 
-export function PhotoField({ kind, mediaId, onChange, resume }: PhotoFieldProps): ReactElement {
-  const { busy, failure, choosing, setChoosing, pick } = usePhotoPicker({ kind, resume }, onChange);
+export function PhotoField({ kind, mediaId, onChange }: PhotoFieldProps): ReactElement {
+  const { busy, failure, choosing, setChoosing, pick } = usePhotoPicker(onChange);
   const start = (): void => (OFFERS_CAMERA ? setChoosing(!choosing) : pick('gallery'));
 
   return (

@@ -2,7 +2,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { createAppStore } from '@/store';
-import { QuestionHost } from '../dialogs/QuestionHost';
 import { PhoneColumn } from './PhoneColumn';
 import { ToastHost } from './ToastHost';
 
@@ -17,9 +16,7 @@ export function AppProviders({ children }: AppProvidersProps): ReactElement {
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ToastHost>
-          <QuestionHost>
-            <PhoneColumn>{children}</PhoneColumn>
-          </QuestionHost>
+          <PhoneColumn>{children}</PhoneColumn>
         </ToastHost>
       </SafeAreaProvider>
     </Provider>

@@ -1,7 +1,8 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import type { RecordsByTable } from '@/models/wire';
 import { readRecord } from '@/services/core/records';
+import { useKeptDraft } from '../drafts/useKeptDraft';
 import { useAccount } from './useAccount';
 import { EDITORS } from './useCatalogList';
 
@@ -11,24 +12,22 @@ export function useCreateAndPick<Name extends 'materials' | 'products'>(
   onCreated: (record: RecordsByTable[Name]) => void,
 ): (name: string) => void {
   const navigation = useNavigation();
+  const inFront = useIsFocused();
   const { db, newId } = useAccount();
-  const awaited = useRef<string | null>(null);
-  const latest = useRef(onCreated);
-  useEffect(() => {
-    latest.current = onCreated;
-  });
+  const kept = useKeptDraft();
+  const handOver = useEffectEvent(onCreated);
 
-  useFocusEffect(
-    useCallback(() => {
-      const id = awaited.current;
-      awaited.current = null;
-      if (id) void db.read((sql) => readRecord(sql, table, id)).then((record) => record && latest.current(record));
-    }, [db, table]),
-  );
+  useEffect(() => {
+    const { awaitedId } = kept.read();
+    if (!inFront || !awaitedId) return;
+    kept.note({ awaitedId: undefined });
+    void db.read((sql) => readRecord(sql, table, awaitedId)).then((record) => record && handOver(record));
+  }, [inFront, kept, db, table]);
 
   return (name) => {
     const editor: 'MaterialEditor' | 'ProductEditor' = EDITORS[table];
-    awaited.current = newId();
-    navigation.navigate(editor, { id: awaited.current, edits: { name } });
+    const id = newId();
+    kept.note({ awaitedId: id });
+    navigation.navigate(editor, { id, edits: { name } });
   };
 }

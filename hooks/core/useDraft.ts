@@ -1,4 +1,6 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
+import { isSameValue } from '@/utils/sameValue';
+import { useKeptDraft } from '../drafts/useKeptDraft';
 
 export interface DraftState<Draft> {
   draft: Draft;
@@ -10,13 +12,23 @@ export interface DraftState<Draft> {
   settle: (stored: Partial<Draft>) => void;
 }
 
-/** Typed text laid over the stored record, so that fields left alone follow what another device changes. */
-export function useDraft<Draft extends object>(stored: Draft, initialEdits: Partial<Draft> = {}): DraftState<Draft> {
-  const [edits, setEdits] = useState(initialEdits);
+/**
+ * Typed text laid over the stored record, so that fields left alone follow what another device changes. It starts from
+ * the draft that was kept for this screen, or else from `initialEdits`.
+ */
+export function useDraft<Draft extends object>(
+  recordId: string,
+  stored: Draft,
+  initialEdits: Partial<Draft> = {},
+): DraftState<Draft> {
+  const kept = useKeptDraft();
+  const [edits, setEdits] = useState<Partial<Draft>>(() => {
+    const unsaved = kept.read();
+    return unsaved.recordId === recordId && unsaved.edits ? unsaved.edits : initialEdits;
+  });
   const draft = useMemo(() => ({ ...stored, ...edits }), [stored, edits]);
-  const dirty = (Object.keys(edits) as (keyof Draft)[]).some(
-    (field) => JSON.stringify(edits[field]) !== JSON.stringify(stored[field]),
-  );
+  const dirty = !isSameValue(draft, stored);
+  useLayoutEffect(() => kept.note({ recordId, edits, dirty }), [kept, recordId, edits, dirty]);
 
   const change = useCallback<DraftState<Draft>['change']>(
     (changes) =>
@@ -26,12 +38,13 @@ export function useDraft<Draft extends object>(stored: Draft, initialEdits: Part
       })),
     [stored],
   );
-  const settle = useCallback((saved: Partial<Draft>) => {
+  const settle = (saved: Partial<Draft>): void => {
+    kept.note({ dirty: false });
     setEdits((current) => {
       const unsaved = Object.entries(current).filter(([field, value]) => saved[field as keyof Draft] !== value);
       return Object.fromEntries(unsaved) as Partial<Draft>;
     });
-  }, []);
+  };
 
   return { draft, edits, dirty, change, settle };
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useKeptDraft } from '../drafts/useKeptDraft';
 import { useAccount } from './useAccount';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -6,6 +7,7 @@ const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 /** A new record gets its id as the editor opens, so that saving twice cannot make two. */
 export function useEditorId(routeId: string | undefined): string {
   const { newId } = useAccount();
-  const [fresh] = useState(() => newId());
+  const kept = useKeptDraft();
+  const [fresh] = useState(() => kept.read().recordId ?? newId());
   return routeId !== undefined && UUID.test(routeId) ? routeId : fresh;
 }

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import type { Reader, Topic } from '@/services/core/database';
 import { useAccount } from './useAccount';
 
@@ -15,6 +15,7 @@ const RECORDS: readonly Topic[] = ['records'];
 /** Follows the database while its screen is in front. Pass a stable `query`: a new one runs at once. */
 export function useLiveQuery<Data>(query: (sql: Reader) => Promise<Data>, topics = RECORDS): LiveQuery<Data> {
   const { db } = useAccount();
+  const navigation = useNavigation();
   const [state, setState] = useState<{ data: Data | undefined; failed: boolean }>({ data: undefined, failed: false });
 
   // The database's one queue answers in order, so a late answer never replaces a newer one.
@@ -33,6 +34,11 @@ export function useLiveQuery<Data>(query: (sql: Reader) => Promise<Data>, topics
       return db.subscribe((topic) => topics.includes(topic) && void reload());
     }, [db, reload, topics]),
   );
+
+  // A form that is reopened under another must be there to ask before it is left.
+  useEffect(() => {
+    if (!navigation.isFocused()) void reload();
+  }, [navigation, reload]);
 
   return { ...state, reload };
 }

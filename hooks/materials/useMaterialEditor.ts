@@ -9,10 +9,10 @@ import { readProfile } from '@/services/entities/profileQueries';
 import { useAccount } from '../core/useAccount';
 import { useAsk } from '../core/useAsk';
 import { useDraft, type DraftState } from '../core/useDraft';
-import { useLeaveGuard } from '../core/useLeaveGuard';
+import { useFormActions } from '../core/useFormActions';
 import { useLiveQuery, type LiveQuery } from '../core/useLiveQuery';
 import { useNotify } from '../core/useNotify';
-import { checked, useSubmit, type Submission } from '../core/useSubmit';
+import { checked, type Submission } from '../core/useSubmit';
 import { draftOfMaterial, readMaterialDraft, type MaterialDraft, type MaterialReading } from './materialDraft';
 
 export interface StoredMaterial {
@@ -52,12 +52,12 @@ export function useMaterialEditor(
   const ask = useAsk();
   const notify = useNotify();
   const form = useDraft(
+    id,
     useMemo(() => draftOfMaterial(material, currency), [material, currency]),
     edits,
   );
   const reading = readMaterialDraft(form.draft);
-  const submission = useSubmit(form.draft);
-  const leave = useLeaveGuard(form.dirty);
+  const { submission, leave } = useFormActions(form);
 
   const save = async (): Promise<void> => {
     if (form.dirty || !material || material.deleted) {

@@ -1,8 +1,9 @@
-import { useState } from 'react';
-import { pickPhoto } from '@/services/media/photos';
-import type { PhotoSource, PickerDraft } from '@/services/media/types';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { pickPhoto, takeInterruptedPhoto } from '@/services/media/photos';
+import type { PhotoSource } from '@/services/media/types';
 import { useAccount } from '../core/useAccount';
 import { useSubmit } from '../core/useSubmit';
+import { useKeptDraft } from '../drafts/useKeptDraft';
 
 export interface PhotoPicker {
   busy: boolean;
@@ -14,17 +15,31 @@ export interface PhotoPicker {
   pick: (source: PhotoSource) => void;
 }
 
-export function usePhotoPicker(draft: PickerDraft, onPicked: (mediaId: string) => void): PhotoPicker {
+export function usePhotoPicker(onPicked: (mediaId: string) => void): PhotoPicker {
   const account = useAccount();
+  const kept = useKeptDraft();
   const { busy, failure, submit } = useSubmit();
   const [choosing, setChoosing] = useState(false);
 
-  const pick = (source: PhotoSource): void =>
+  const receive = (photo: () => Promise<string | null>): void =>
     void submit(async () => {
-      const mediaId = await pickPhoto(account, source, draft);
+      const mediaId = await photo().finally(() => kept.note({ picking: false }));
       setChoosing(false);
       if (mediaId) onPicked(mediaId);
     });
+
+  const pick = (source: PhotoSource): void =>
+    receive(() => {
+      // Android may end the app to give the picker its memory.
+      kept.note({ picking: true });
+      kept.keeper.writeNow();
+      return pickPhoto(account, source);
+    });
+
+  const resume = useEffectEvent(() => receive(() => takeInterruptedPhoto(account)));
+  useEffect(() => {
+    if (kept.read().picking) resume();
+  }, [kept]);
 
   return { busy, failure: busy ? null : (failure?.message ?? null), choosing, setChoosing, pick };
 }

@@ -11,11 +11,11 @@ import { readProfile } from '@/services/entities/profileQueries';
 import { useAccount } from '../core/useAccount';
 import { SAVE_BEFORE_COPY, useAsk } from '../core/useAsk';
 import { useDraft, type DraftState } from '../core/useDraft';
-import { useLeaveGuard } from '../core/useLeaveGuard';
+import { useFormActions } from '../core/useFormActions';
 import { useLiveQuery, type LiveQuery } from '../core/useLiveQuery';
 import { useNotify } from '../core/useNotify';
 import { useRecordsById, type RecordsById } from '../core/useRecordsById';
-import { checked, useSubmit, type Submission } from '../core/useSubmit';
+import { checked, type Submission } from '../core/useSubmit';
 import { draftOfProduct, readProductDraft, type ProductDraft, type ProductReading } from './productDraft';
 
 export interface StoredProduct {
@@ -54,6 +54,7 @@ export function useProductEditor(
   const ask = useAsk();
   const notify = useNotify();
   const form = useDraft(
+    id,
     useMemo(() => draftOfProduct(product, profile), [product, profile]),
     edits,
   );
@@ -62,8 +63,7 @@ export function useProductEditor(
     readMaterials,
   );
   const reading = readProductDraft(form.draft, materials.found, profile.currency);
-  const submission = useSubmit(form.draft);
-  const leave = useLeaveGuard(form.dirty);
+  const { submission, leave } = useFormActions(form);
 
   const save = async (): Promise<void> => {
     if (form.dirty || !product || product.deleted) {

@@ -15,9 +15,9 @@ import { Refusal } from '@/utils/refusal';
 import { counted } from '@/utils/wording';
 import { useAccount } from '../core/useAccount';
 import { SAVE_BEFORE_COPY, useAsk } from '../core/useAsk';
-import { useLeaveGuard } from '../core/useLeaveGuard';
+import { useFormActions } from '../core/useFormActions';
 import { useNotify } from '../core/useNotify';
-import { checked, useSubmit, type Submission } from '../core/useSubmit';
+import { checked, type Submission } from '../core/useSubmit';
 import type { QuoteForm, StoredQuote } from './useQuoteForm';
 
 export interface QuoteActions {
@@ -50,8 +50,7 @@ export function useQuoteActions(
   const dispatch = useAppDispatch();
   const ask = useAsk();
   const notify = useNotify();
-  const submission = useSubmit(form.draft);
-  const leave = useLeaveGuard(form.dirty);
+  const { submission, leave } = useFormActions(form);
   const { reading, currency } = form;
 
   const storeAndStay = async (): Promise<void> => {

@@ -39,9 +39,12 @@ export interface QuoteForm extends DraftState<QuoteDraft> {
 }
 
 /** What is typed, priced from the products as they are now. */
-export function useQuoteForm({ quote, profile }: StoredQuote): QuoteForm {
+export function useQuoteForm({ id, quote, profile }: StoredQuote): QuoteForm {
   const [openedOn] = useState(today);
-  const form = useDraft(useMemo(() => draftOfQuote(quote, profile, openedOn), [quote, profile, openedOn]));
+  const form = useDraft(
+    id,
+    useMemo(() => draftOfQuote(quote, profile, openedOn), [quote, profile, openedOn]),
+  );
   const products = useRecordsById(
     form.draft.lines.flatMap((line) => line.productId ?? []),
     readCostedProducts,

@@ -4,9 +4,9 @@ import { saveProfile } from '@/services/entities/profileCommands';
 import { valuesOf } from '@/utils/readings';
 import { useAccount } from '../core/useAccount';
 import { useDraft, type DraftState } from '../core/useDraft';
-import { useLeaveGuard } from '../core/useLeaveGuard';
+import { useFormActions } from '../core/useFormActions';
 import { useNotify } from '../core/useNotify';
-import { checked, useSubmit, type Submission } from '../core/useSubmit';
+import { checked, type Submission } from '../core/useSubmit';
 import type { ProfilePart } from './profileDrafts';
 
 export interface ProfileEditor<Draft> extends DraftState<Draft> {
@@ -18,17 +18,15 @@ export interface ProfileEditor<Draft> extends DraftState<Draft> {
 export function useProfileEditor<Draft extends object>(
   { draftOf, read }: ProfilePart<Draft>,
   profile: ProfileInput,
-  edits?: Partial<Draft>,
 ): ProfileEditor<Draft> {
   const account = useAccount();
   const notify = useNotify();
   const form = useDraft(
+    account.ownerId,
     useMemo(() => draftOf(profile), [draftOf, profile]),
-    edits,
   );
   const reading = read(form.draft);
-  const submission = useSubmit(form.draft);
-  const leave = useLeaveGuard(form.dirty);
+  const { submission, leave } = useFormActions(form);
 
   const save = async (): Promise<void> => {
     await saveProfile(account, { ...profile, ...checked(valuesOf(reading)) });

@@ -74,12 +74,7 @@ function ProductForm({ stored, edits }: ProductFormProps): ReactElement {
       <MarkupsCard editor={editor} />
       <PricePanel reading={reading} currency={currency} />
       <Card>
-        <PhotoField
-          kind="photo"
-          mediaId={draft.photoPath}
-          onChange={(photoPath) => change({ photoPath })}
-          resume={{ screen: 'ProductEditor', params: { id: stored.id, edits: editor.edits } }}
-        />
+        <PhotoField kind="photo" mediaId={draft.photoPath} onChange={(photoPath) => change({ photoPath })} />
         <TextField
           multiline
           label="Description"

@@ -11,24 +11,22 @@ import { useLiveQuery } from '@/hooks/core/useLiveQuery';
 import { HEADER_PART, type HeaderDraft } from '@/hooks/settings/profileDrafts';
 import { useProfileEditor } from '@/hooks/settings/useProfileEditor';
 import type { ProfileInput } from '@/models/profile';
-import type { ScreenProps } from '@/navigation/routes';
 import { readProfile } from '@/services/entities/profileQueries';
 
-export function ProfileEditorScreen({ route }: ScreenProps<'ProfileEditor'>): ReactElement {
+export function ProfileEditorScreen(): ReactElement {
   const query = useLiveQuery(readProfile);
-  return <Loaded query={query}>{(profile) => <ProfileForm profile={profile} edits={route.params?.edits} />}</Loaded>;
+  return <Loaded query={query}>{(profile) => <ProfileForm profile={profile} />}</Loaded>;
 }
 
 interface ProfileFormProps {
   profile: ProfileInput;
-  edits?: Partial<HeaderDraft>;
 }
 
 type Binding = Pick<ComponentProps<typeof TextField>, 'value' | 'onChange' | 'error'>;
 
-function ProfileForm({ profile, edits: initialEdits }: ProfileFormProps): ReactElement {
+function ProfileForm({ profile }: ProfileFormProps): ReactElement {
   const navigation = useNavigation();
-  const { draft, edits, change, reading, submission, save } = useProfileEditor(HEADER_PART, profile, initialEdits);
+  const { draft, change, reading, submission, save } = useProfileEditor(HEADER_PART, profile);
   const bound = (field: Exclude<keyof HeaderDraft, 'logoPath'>): Binding => ({
     value: draft[field],
     onChange: (text) => change({ [field]: text }),
@@ -43,12 +41,7 @@ function ProfileForm({ profile, edits: initialEdits }: ProfileFormProps): ReactE
       <Hint>What you fill in here heads your PDFs. Closed quotes keep the details they were closed with.</Hint>
       <Card>
         <TextField label="Business name" autoCapitalize="words" {...bound('name')} />
-        <PhotoField
-          kind="logo"
-          mediaId={draft.logoPath}
-          onChange={(logoPath) => change({ logoPath })}
-          resume={{ screen: 'ProfileEditor', params: { edits } }}
-        />
+        <PhotoField kind="logo" mediaId={draft.logoPath} onChange={(logoPath) => change({ logoPath })} />
       </Card>
       <Card>
         <TextField label="Phone" inputMode="tel" autoComplete="tel" {...bound('phone')} />

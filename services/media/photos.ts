@@ -2,8 +2,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { Refusal } from '@/utils/refusal';
 import type { Account } from '../core/account';
 import { compressImage, NOT_AN_IMAGE, STORED_IMAGE } from './compress';
-import { keepPickerDraft, takePickerDraft } from './pickerDraft';
-import type { MediaFiles, PhotoSource, PickerDraft, ResumeRoute } from './types';
+import type { MediaFiles, PhotoSource } from './types';
 
 type MediaAccount = Account & { media: MediaFiles };
 
@@ -13,8 +12,6 @@ const NOT_OPENED: Record<PhotoSource, string> = {
   camera: "The camera didn't open. Choose from the gallery instead.",
   gallery: NOT_AN_IMAGE,
 };
-
-const FIELDS = { photo: 'photoPath', logo: 'logoPath' };
 
 // At full quality the picker hands over the file as it is, so the image is compressed only once.
 const OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
@@ -39,41 +36,24 @@ async function store(account: MediaAccount, result: ImagePicker.ImagePickerResul
 }
 
 /** Gives the new media id, or null when the owner backs out. */
-export async function pickPhoto(
-  account: MediaAccount,
-  source: PhotoSource,
-  draft: PickerDraft,
-): Promise<string | null> {
-  keepPickerDraft(account.ownerId, draft);
-  try {
-    return await store(account, await launch(source));
-  } finally {
-    takePickerDraft(account.ownerId);
-  }
+export async function pickPhoto(account: MediaAccount, source: PhotoSource): Promise<string | null> {
+  return store(account, await launch(source));
 }
 
-async function storePendingPhoto(account: MediaAccount): Promise<string | null> {
+/** The photo from a picker behind which Android ended the app, if it survived. */
+export async function takeInterruptedPhoto(account: MediaAccount): Promise<string | null> {
   const result = await ImagePicker.getPendingResultAsync();
   return result && 'assets' in result ? store(account, result) : null;
 }
 
-/** The form that was open when the system ended the app behind the picker, with the photo if it survived. */
-export async function recoverPick(account: MediaAccount): Promise<ResumeRoute | null> {
-  const draft = takePickerDraft(account.ownerId);
-  if (!draft) return null;
-  const { screen, params } = draft.resume;
-  // The typed text matters more than the photo, which can be taken again.
-  const id = await storePendingPhoto(account).catch(() => null);
-  return id ? { screen, params: { ...params, edits: { ...params?.edits, [FIELDS[draft.kind]]: id } } } : draft.resume;
-}
-
-/** Removes images that no record has ever named. Call it only while no form is open: a form's photo is one of them. */
+/** Removes images that neither a record nor a kept draft names. Call it before any form opens. */
 export async function removeUnsavedPhotos({ db, media }: MediaAccount): Promise<void> {
   const here = await media.ids();
   if (here.length === 0) return;
   const unsaved = await db.read((sql) =>
     sql.all<{ value: string }>(
-      'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT id FROM media)',
+      `SELECT value FROM json_each(?) WHERE value NOT IN (SELECT id FROM media)
+        AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(screen, value))`,
       JSON.stringify(here),
     ),
   );

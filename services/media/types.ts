@@ -11,7 +11,7 @@ export interface MediaFiles {
   /** The id of every file that is here. */
   ids(): Promise<string[]>;
   remove(id: string): Promise<void>;
-  /** Removes the owner's images, exported PDFs, saved camera draft and image caches. */
+  /** Removes the owner's images, exported PDFs and image caches. */
   wipe(): Promise<void>;
 }
 
@@ -40,14 +40,3 @@ export interface Picture extends PixelSize {
 export type PhotoSource = 'camera' | 'gallery';
 
 export type PhotoKind = 'photo' | 'logo';
-
-/** The route that reopens a form with its unsaved edits. */
-export interface ResumeRoute {
-  screen: string;
-  params?: { edits?: object; [name: string]: unknown };
-}
-
-export interface PickerDraft {
-  kind: PhotoKind;
-  resume: ResumeRoute;
-}

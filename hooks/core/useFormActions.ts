@@ -1,0 +1,25 @@
+import type { NavigationAction } from '@react-navigation/native';
+import { useKeptDraft } from '../drafts/useKeptDraft';
+import type { DraftState } from './useDraft';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useSubmit, type Submission } from './useSubmit';
+
+export interface FormActions {
+  submission: Submission;
+  /** Drops the draft and leaves without a question, back unless told otherwise. */
+  leave: (action?: NavigationAction) => void;
+}
+
+/** How an editor runs what saves or deletes its record, and how it leaves afterwards. */
+export function useFormActions({ draft, dirty }: Pick<DraftState<object>, 'draft' | 'dirty'>): FormActions {
+  const { keeper, note } = useKeptDraft();
+  const submission = useSubmit(draft);
+  const leave = useLeaveGuard(dirty);
+  return {
+    submission: { ...submission, submit: (action) => submission.submit(() => keeper.around(action)) },
+    leave: (action) => {
+      note({ dirty: false });
+      leave(action);
+    },
+  };
+}
