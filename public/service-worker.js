@@ -12,10 +12,11 @@ async function dropOldReleases() {
   await Promise.all(old.map((name) => caches.delete(name)));
 }
 
-/** The server's page whenever it answers, so that the app is never stale while online. */
-async function page() {
-  const fresh = await fetch(PAGE, { signal: AbortSignal.timeout(PAGE_TIMEOUT_MS) }).catch(() => Response.error());
-  return fresh.ok ? fresh : ((await caches.match(PAGE, { cacheName })) ?? fresh);
+/** The server's page whenever it has one, so that the app is never stale, nor hides a later site on the same port. */
+async function page(request) {
+  const fresh = await fetch(request, { signal: AbortSignal.timeout(PAGE_TIMEOUT_MS) }).catch(() => Response.error());
+  if (fresh.ok || fresh.type === 'opaqueredirect') return fresh;
+  return (await caches.match(PAGE, { cacheName })) ?? fresh;
 }
 
 /** Files are named by their content, so a kept one is never out of date. */
@@ -34,5 +35,5 @@ self.addEventListener('fetch', (event) => {
   const { origin, pathname } = new URL(event.request.url);
   if (origin !== self.location.origin || SERVER_PATH.test(pathname)) return;
   if (RELEASE.files.includes(pathname)) event.respondWith(file(event.request));
-  else if (event.request.mode === 'navigate') event.respondWith(page());
+  else if (event.request.mode === 'navigate') event.respondWith(page(event.request));
 });
