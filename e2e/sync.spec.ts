@@ -46,16 +46,6 @@ async function expectSynced(device: AppDriver) {
   await expect(device.text('Everything is synced')).toBeVisible();
 }
 
-/** Every byte that the site keeps in this profile, as text. */
-function storedText({ page }: AppDriver) {
-  return page.evaluate(async () => {
-    const parts = [JSON.stringify(localStorage), ...(await caches.keys())];
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    for await (const file of (folder as any).values()) parts.push(await (await file.getFile()).text());
-    return parts.join('\n');
-  });
-}
-
 test('check 10: a material and a photo made offline reach a second device within a minute', async ({ openDevice }) => {
   const [phone, tablet] = [await openDevice(), await openDevice()];
   await tablet.tab('Materials');
@@ -199,14 +189,14 @@ test('signing out warns of unsynced records and photos, and leaves nothing in th
   await setOffline(phone, true);
   await phone.addMaterial({ ...FLOUR, name: 'Secret spice' });
   await addPhotoProduct(phone);
-  expect((await storedText(phone)).includes('Secret spice')).toBe(true);
+  expect((await phone.storedText()).includes('Secret spice')).toBe(true);
 
   await phone.tab('Settings');
   await phone.tap('Sign out');
   await expect(phone.dialog).toContainText('Not synced yet: 2 changes and 1 photo.');
   await phone.answer('Erase anyway');
   await expect(phone.button('Continue with Google')).toBeVisible();
-  const left = await storedText(phone);
+  const left = await phone.storedText();
   expect(['Secret spice', ownerId].filter((trace) => left.includes(trace))).toEqual([]);
 
   await phone.tap('Continue with Google');

@@ -36,15 +36,29 @@ export class AppDriver {
     await this.signIn(account);
   }
 
-  /** Local mode gives each `account` its own owner. */
   async signIn(account: string = randomUUID()) {
+    await this.signInAs(account);
+    await expect(this.page.getByRole('tab', { name: 'Materials' })).toBeVisible();
+  }
+
+  /** Local mode gives each `account` its own owner. */
+  async signInAs(account: string) {
     await this.page.route(
       '**/auth/local',
       (route) => route.continue({ postData: { ...route.request().postDataJSON(), account } }),
       { times: 1 },
     );
     await this.tap('Use on this computer');
-    await expect(this.page.getByRole('tab', { name: 'Materials' })).toBeVisible();
+  }
+
+  /** Every byte that the site keeps in this profile, as text. */
+  storedText() {
+    return this.page.evaluate(async () => {
+      const parts = [JSON.stringify(localStorage), ...(await caches.keys())];
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      for await (const file of (folder as any).values()) parts.push(await (await file.getFile()).text());
+      return parts.join('\n');
+    });
   }
 
   button(name: string): Locator {

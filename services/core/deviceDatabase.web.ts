@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Refusal } from '@/utils/refusal';
+import { topUpFilePool } from './browserFilePool';
 import { Database } from './database';
 
 /** Long enough for a page that is being reloaded to let go. */
@@ -17,6 +18,7 @@ async function claimThisTab(): Promise<void> {
       .catch(() => refused(new Refusal('The app is open in another tab. Close that one, then try again.')));
   });
   holdsLock = true;
+  await topUpFilePool();
 }
 
 export async function openOwnerDatabase(ownerId: string): Promise<Database> {
