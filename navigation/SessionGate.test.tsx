@@ -222,6 +222,20 @@ test('an editor that was open when the session expired reopens for its owner alo
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Secret spice');
 });
 
+test('an expired session that could not be forgotten at first still ends on the sign-in screen', async () => {
+  render(<App />);
+  await signIn();
+  await expectSynced();
+  await directHttp(server).post('/auth/sign-out', session());
+  const forget = jest.spyOn(secureStore, 'delete').mockImplementationOnce(() => {
+    throw new Error('The keychain is locked.');
+  });
+  await tap('Sync now');
+  await tap('Try again');
+  expect(await screen.findByText(/^Your sign-in has expired/)).toBeOnTheScreen();
+  forget.mockRestore();
+});
+
 test('signing out warns of unsynced work, then wipes the records, the photos, the key and the session', async () => {
   render(<App />);
   await signIn();

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SyncStatus } from '@/services/core/sync/scheduler';
+import { sessionChanging } from './session';
 
 interface SyncState extends SyncStatus {
   /** Whether the first run since the app opened has got its records, or failed. */
@@ -17,6 +18,8 @@ export const syncSlice = createSlice({
       state.hasTried ||= state.syncedAt !== null || state.problem !== null;
     },
   },
+  // An expiry that was left standing would hide the next one.
+  extraReducers: (builder) => builder.addCase(sessionChanging, () => initialState),
 });
 
 export const { syncReported } = syncSlice.actions;
