@@ -1,11 +1,12 @@
 import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState, Modal, Platform, type AppStateStatus } from 'react-native';
 import { AppProviders } from '@/components/layout/AppProviders';
-import { AccountContext, type OpenAccount } from '@/hooks/core/useAccount';
+import { AccountContext } from '@/hooks/core/useAccount';
 import { SessionActionsContext } from '@/hooks/session/useSessionActions';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import type { Account } from '@/services/core/account';
 import { openMediaFiles } from '@/services/media/mediaFiles';
+import type { OpenAccount } from '@/services/media/types';
 import { openTestAccount } from './accounts';
 
 configure({ asyncUtilTimeout: 15_000 });

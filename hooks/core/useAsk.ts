@@ -1,4 +1,5 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+import { useProvided } from './useProvided';
 
 export interface Question {
   title: string;
@@ -22,7 +23,5 @@ export const AskContext = createContext<Ask | null>(null);
 
 /** Opens the app's own dialog, since `Alert.alert` does nothing in a browser. */
 export function useAsk(): Ask {
-  const ask = useContext(AskContext);
-  if (!ask) throw new Error('This screen needs a QuestionHost.');
-  return ask;
+  return useProvided(AskContext, 'a QuestionHost');
 }

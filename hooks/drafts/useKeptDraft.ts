@@ -1,7 +1,8 @@
 import { useRoute } from '@react-navigation/native';
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useMemo } from 'react';
 import type { DraftKeeper } from '@/services/drafts/draftKeeper';
 import type { Unsaved } from '@/services/drafts/keptScreens';
+import { useProvided } from '../core/useProvided';
 
 export const DraftKeeperContext = createContext<DraftKeeper | null>(null);
 
@@ -14,9 +15,8 @@ export interface KeptDraft {
 
 /** This screen's share of what outlives the app. */
 export function useKeptDraft(): KeptDraft {
-  const keeper = useContext(DraftKeeperContext);
+  const keeper = useProvided(DraftKeeperContext, 'a ReopeningContainer');
   const { key } = useRoute();
-  if (!keeper) throw new Error('This screen needs a DraftKeeper.');
   return useMemo(
     () => ({ keeper, read: () => keeper.unsavedOn(key), note: (changes) => keeper.note(key, changes) }),
     [keeper, key],

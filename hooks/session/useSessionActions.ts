@@ -1,4 +1,5 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+import { useProvided } from '../core/useProvided';
 
 export interface SessionActions {
   syncNow: () => void;
@@ -9,7 +10,5 @@ export interface SessionActions {
 export const SessionActionsContext = createContext<SessionActions | null>(null);
 
 export function useSessionActions(): SessionActions {
-  const actions = useContext(SessionActionsContext);
-  if (!actions) throw new Error('This screen needs a signed-in account.');
-  return actions;
+  return useProvided(SessionActionsContext, 'a signed-in account');
 }

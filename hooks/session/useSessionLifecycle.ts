@@ -2,11 +2,11 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { Session } from '@/services/core/backendApi';
 import { openSession, type OpenSession } from '@/services/core/session/openSession';
 import { forgetSession, keepSession, readSession } from '@/services/core/session/sessionStore';
+import type { OpenAccount } from '@/services/media/types';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { sessionChanging, sessionEnded, sessionFailed, sessionOpened } from '@/store/session';
 import { syncReported } from '@/store/sync';
 import { Refusal } from '@/utils/refusal';
-import type { OpenAccount } from '../core/useAccount';
 import type { SessionActions } from './useSessionActions';
 
 export interface SessionLifecycle {

@@ -1,10 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 import { Refusal } from '@/utils/refusal';
-import type { Account } from '../core/account';
 import { compressImage, NOT_AN_IMAGE, STORED_IMAGE } from './compress';
-import type { MediaFiles, PhotoSource } from './types';
-
-type MediaAccount = Account & { media: MediaFiles };
+import type { OpenAccount, PhotoSource } from './types';
 
 export const ALLOW_ACCESS = 'Allow photo access in Settings';
 
@@ -27,7 +24,7 @@ async function launch(source: PhotoSource): Promise<ImagePicker.ImagePickerResul
   });
 }
 
-async function store(account: MediaAccount, result: ImagePicker.ImagePickerResult): Promise<string | null> {
+async function store(account: OpenAccount, result: ImagePicker.ImagePickerResult): Promise<string | null> {
   const asset = result.assets?.[0];
   if (!asset) return null;
   const id = account.newId();
@@ -36,18 +33,18 @@ async function store(account: MediaAccount, result: ImagePicker.ImagePickerResul
 }
 
 /** Gives the new media id, or null when the owner backs out. */
-export async function pickPhoto(account: MediaAccount, source: PhotoSource): Promise<string | null> {
+export async function pickPhoto(account: OpenAccount, source: PhotoSource): Promise<string | null> {
   return store(account, await launch(source));
 }
 
 /** The photo from a picker behind which Android ended the app, if it survived. */
-export async function takeInterruptedPhoto(account: MediaAccount): Promise<string | null> {
+export async function takeInterruptedPhoto(account: OpenAccount): Promise<string | null> {
   const result = await ImagePicker.getPendingResultAsync();
   return result && 'assets' in result ? store(account, result) : null;
 }
 
 /** Removes images that neither a record nor a kept draft names. Call it before any form opens. */
-export async function removeUnsavedPhotos({ db, media }: MediaAccount): Promise<void> {
+export async function removeUnsavedPhotos({ db, media }: OpenAccount): Promise<void> {
   const here = await media.ids();
   if (here.length === 0) return;
   const unsaved = await db.read((sql) =>

@@ -1,3 +1,5 @@
+import type { Account } from '../core/account';
+
 /** One owner's image files on this device, by media id. A file never changes once saved. */
 export interface MediaFiles {
   /** An address that expo-image and the image manipulator can read, or null while the file is not here. */
@@ -13,6 +15,10 @@ export interface MediaFiles {
   remove(id: string): Promise<void>;
   /** Removes the owner's images, exported PDFs and image caches. */
   wipe(): Promise<void>;
+}
+
+export interface OpenAccount extends Account {
+  media: MediaFiles;
 }
 
 export interface PixelSize {

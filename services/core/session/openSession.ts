@@ -1,8 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { timeOrderedId } from '@/utils/ids';
 import { openMediaFiles } from '../../media/mediaFiles';
-import type { MediaFiles } from '../../media/types';
-import type { Account } from '../account';
+import type { OpenAccount } from '../../media/types';
 import { createBackendApi, type Session } from '../backendApi';
 import { openOwnerDatabase, wipeOwnerDatabase } from '../deviceDatabase';
 import { createHttp } from '../http';
@@ -14,7 +13,7 @@ import { forgetSession, keepSession } from './sessionStore';
 import { revokeSession } from './signIn';
 
 export interface OpenSession {
-  account: Account & { media: MediaFiles };
+  account: OpenAccount;
   syncNow(): void;
   /** Stops syncing and closes the database. The session and the data stay on the device. */
   close(): Promise<void>;

@@ -1,6 +1,5 @@
 import type { SyncApi } from '@/models/wire';
-import type { MediaFiles } from '../../media/types';
-import type { Account } from '../account';
+import type { OpenAccount } from '../../media/types';
 import type { MediaApi } from '../backendApi';
 import { BackendError, SessionExpired } from '../backendError';
 import { transferMedia } from './mediaTransfer';
@@ -45,7 +44,7 @@ function problemOf(error: unknown): SyncProblem {
 
 /** Syncs at once, after each save and every 30 seconds, one run at a time, until stopped or the session expires. */
 export function startSync(
-  account: Account & { media: MediaFiles },
+  account: OpenAccount,
   api: SyncApi & MediaApi,
   report: (change: Partial<SyncStatus>) => void,
 ): SyncScheduler {
