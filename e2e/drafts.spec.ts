@@ -12,16 +12,19 @@ async function expire(app: AppDriver, url: string) {
   await expect(app.text(/^Your sign-in has expired/)).toBeVisible({ timeout: 60_000 });
 }
 
-test('a half-typed quote and the product on top of it outlive a reload', async ({ app, page }) => {
-  page.on('dialog', (dialog) => dialog.accept());
+async function reloadOverQuote(app: AppDriver) {
+  app.page.on('dialog', (dialog) => dialog.accept());
   await app.startQuote({ customer: 'Harbour Deli', items: [] });
   await app.tap('Add items');
   await app.answer('New product');
   await app.fill({ 'Fixed overhead amount': '12.50', Name: 'Lemon tart' });
   await expect(async () => expect((await app.storedText()).includes('Lemon tart')).toBe(true)).toPass();
-  await page.reload();
-
+  await app.page.reload();
   await expect(app.field('Name')).toHaveValue('Lemon tart');
+}
+
+test('a half-typed quote and the product on top of it outlive a reload', async ({ app, page }) => {
+  await reloadOverQuote(app);
   await expect(app.text(RESTORED)).toBeVisible();
   await app.tap('Save');
   await expect(app.field('Customer name')).toHaveValue('Harbour Deli');
@@ -32,6 +35,16 @@ test('a half-typed quote and the product on top of it outlive a reload', async (
   await page.reload();
   await expect(app.row('#1 Harbour Deli')).toBeVisible();
   await expect(app.text(RESTORED)).toHaveCount(0);
+});
+
+test('after a reload, Back discards the front form and keeps the one under it', async ({ app, page }) => {
+  await reloadOverQuote(app);
+  await page.evaluate(() => history.back());
+  await app.answer('Discard');
+  await expect(app.field('Customer name')).toHaveValue('Harbour Deli');
+  await expect(app.dialog).toHaveCount(0);
+  await app.save();
+  await expect(page).toHaveURL(/\/quotes$/);
 });
 
 test('six owners whose sign-in expired in one browser each get their unsaved quote back', async ({ page, server }) => {
