@@ -122,6 +122,8 @@ export class AppDriver {
   async save() {
     await this.tap('Save');
     await expect(this.page.getByRole('tab', { name: 'Materials' })).toBeVisible();
+    // The address follows a moment later, and a reload before that would open an editor.
+    await expect(this.page).toHaveURL(({ pathname }) => pathname.lastIndexOf('/') === 0);
   }
 
   async pick(names: string[]) {
