@@ -118,6 +118,20 @@ test('a file that is no image gets a message, and backing out changes nothing', 
   await expectFormKept();
 });
 
+test('Save does not leave behind a photo that is still on its way', async () => {
+  let deliver;
+  picker.launchCameraAsync.mockReturnValue(new Promise((resolve) => (deliver = resolve)));
+  await tap('Camera');
+  await tap('Save');
+  expect(await screen.findByText(/^The image is still being prepared/)).toBeOnTheScreen();
+
+  await settled(() => deliver(picked()));
+  const { id } = await storedImage();
+  expect(screen.queryByText(/^The image is still being prepared/)).toBeNull();
+  await tap('Save');
+  expect(await account.db.read((sql) => sql.all('SELECT id FROM media'))).toEqual([{ id }]);
+});
+
 test('an unsaved photo outlives a restart for as long as its form has it', async () => {
   picker.launchCameraAsync.mockResolvedValue(picked());
   await tap('Camera');

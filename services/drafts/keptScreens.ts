@@ -9,7 +9,7 @@ export interface Unsaved {
   dirty?: boolean;
   /** The new record that an editor on top of this one is making for it. */
   awaitedId?: string;
-  /** The camera or the gallery is open for it. */
+  /** An image is on its way to it, from the camera or the gallery. */
   picking?: boolean;
 }
 
