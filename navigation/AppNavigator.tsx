@@ -8,7 +8,8 @@ import { PdfPreviewScreen } from '@/screens/quotes/PdfPreviewScreen';
 import { QuoteEditorScreen } from '@/screens/quotes/QuoteEditorScreen';
 import { DefaultsEditorScreen } from '@/screens/settings/DefaultsEditorScreen';
 import { ProfileEditorScreen } from '@/screens/settings/ProfileEditorScreen';
-import { palette, SYSTEM_FONT } from '@/styles/tokens';
+import { sizedText } from '@/styles/text';
+import { LARGE_TEXT, palette, SYSTEM_FONT } from '@/styles/tokens';
 import { backButtonOptions } from './platformOptions';
 import { ReopeningContainer } from './ReopeningContainer';
 import type { StackRoutes } from './routes';
@@ -36,11 +37,13 @@ const theme: Theme = {
 };
 
 /** Questions are hosted here, so that one owner's never stays open over the sign-in screen. */
+const headerTitleStyle = { fontSize: sizedText('title', LARGE_TEXT.compactScale).style.fontSize };
+
 export function AppNavigator(): ReactElement {
   return (
     <QuestionHost>
       <ReopeningContainer theme={theme}>
-        <Stack.Navigator screenOptions={backButtonOptions} screenLayout={withSyncBanner}>
+        <Stack.Navigator screenOptions={{ ...backButtonOptions, headerTitleStyle }} screenLayout={withSyncBanner}>
           <Stack.Screen
             name="Tabs"
             component={TabNavigator}

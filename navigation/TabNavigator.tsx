@@ -7,7 +7,8 @@ import { MaterialsScreen } from '@/screens/materials/MaterialsScreen';
 import { ProductsScreen } from '@/screens/products/ProductsScreen';
 import { QuotesScreen } from '@/screens/quotes/QuotesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { palette, size, typography } from '@/styles/tokens';
+import { useTextScale } from '@/styles/text';
+import { LARGE_TEXT, palette, size, typography } from '@/styles/tokens';
 import type { TabRoutes } from './routes';
 import { withSyncBanner } from './withSyncBanner';
 
@@ -23,7 +24,11 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function TabNavigator(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const titleScale = Math.min(useTextScale(), LARGE_TEXT.compactScale);
   const optionsFor = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
+    // The header's height is fixed, and the library has no limit for its title.
+    headerTitleAllowFontScaling: false,
+    headerTitleStyle: { fontSize: typography.title.fontSize * titleScale },
     tabBarAccessibilityLabel: name,
     tabBarIcon: ({ color }) => <Icon name={ICONS[name]} color={color} />,
     tabBarInactiveTintColor: palette.secondary,

@@ -66,6 +66,9 @@ export const typography = {
   hero: { fontSize: 32, fontWeight: '700' },
 } as const satisfies Record<string, TextStyle>;
 
+/** Text follows the device's setting up to `scale`, or `compactScale` in bars, and never grows past `fontSize`. */
+export const LARGE_TEXT = { scale: 2, compactScale: 1.5, fontSize: 36 } as const;
+
 export const elevation = {
   card: { boxShadow: '0 1px 2px rgba(0, 0, 0, 0.1)' },
   floating: { boxShadow: '0 3px 8px rgba(0, 0, 0, 0.25)' },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette, radius, space } from '@/styles/tokens';
 import { addMonths, monthText, thisMonth } from '@/utils/calendar';
 import { IconButton } from '../buttons/IconButton';
+import { Compact } from '../layout/Compact';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
 
@@ -16,9 +17,12 @@ export function MonthPicker({ month, onChange }: MonthPickerProps): ReactElement
   return (
     <View style={styles.panel}>
       <Row style={styles.row}>
-        <AppText variant="title" role="heading" aria-live="polite" color={color} style={styles.month}>
-          {monthText(month)}
-        </AppText>
+        <Compact>
+          {' '}
+          <AppText variant="title" role="heading" aria-live="polite" color={color} style={styles.month}>
+            {monthText(month)}
+          </AppText>
+        </Compact>
         {month === thisMonth() ? null : (
           <IconButton icon="today" label="Back to this month" color={color} onPress={() => onChange(thisMonth())} />
         )}

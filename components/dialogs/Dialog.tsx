@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { elevation, palette, radius, size, space } from '@/styles/tokens';
+import { Compact } from '../layout/Compact';
 import { AppText } from '../ui/AppText';
 
 interface DialogProps {
@@ -24,9 +25,12 @@ export function Dialog({ title, emblem, tall, onDismiss, children }: DialogProps
           <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
           <View style={[styles.panel, tall && styles.tall]} onAccessibilityEscape={onDismiss}>
             {emblem ? <View style={styles.emblem}>{emblem}</View> : null}
-            <AppText variant="title" role="heading" centered>
-              {title}
-            </AppText>
+            <Compact>
+              {' '}
+              <AppText variant="title" role="heading" centered numberOfLines={4} style={styles.title}>
+                {title}
+              </AppText>
+            </Compact>
             {children}
           </View>
         </View>
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
     ...elevation.floating,
   },
   tall: { height: size.sheet },
+  title: { flexShrink: 0 },
   emblem: { alignItems: 'center' },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCatalogSearch, type Catalog } from '@/hooks/core/useCatalogList';
 import { palette, space } from '@/styles/tokens';
 import { Button } from '../buttons/Button';
@@ -7,6 +7,7 @@ import { Tappable } from '../buttons/Tappable';
 import type { CardFace } from '../data/ListCard';
 import { PagedList } from '../data/PagedList';
 import { SearchBox } from '../form/SearchBox';
+import { Compact } from '../layout/Compact';
 import { Loaded } from '../layout/Loaded';
 import { Pair } from '../layout/Row';
 import { AppText } from '../ui/AppText';
@@ -37,6 +38,7 @@ export function PickSheet<Row extends { id: string }>({
   const [search, setSearch] = useState('');
   const [picked, setPicked] = useState<Row[]>([]);
   const query = useCatalogSearch(catalog, search);
+  const mustCreate = query.data?.count === 0 && picked.length === 0;
 
   const finish = (): void => {
     onPick(picked);
@@ -87,19 +89,29 @@ export function PickSheet<Row extends { id: string }>({
                 onEndReached={query.loadMore}
               />
             ) : (
-              <EmptyState
-                icon="playlist-add"
-                title={page.search === '' ? `No ${noun}s yet` : `No ${noun}s match`}
-                hint={`Tap New ${noun} to make one.`}
-              />
+              <ScrollView keyboardShouldPersistTaps="handled">
+                {' '}
+                <EmptyState
+                  icon="playlist-add"
+                  title={page.search === '' ? `No ${noun}s yet` : `No ${noun}s match`}
+                  hint={`Tap New ${noun} to make one.`}
+                />
+              </ScrollView>
             )
           }
         </Loaded>
       </View>
-      <Pair>
-        <Button title={`New ${noun}`} kind="outline" onPress={create} />
-        <Button title={picked.length > 0 ? `Done (${picked.length})` : 'Done'} onPress={finish} />
-      </Pair>
+      <Compact>
+        {' '}
+        <Pair snug>
+          <Button title={`New ${noun}`} kind={mustCreate ? 'primary' : 'outline'} onPress={create} />
+          <Button
+            title={picked.length > 0 ? `Done (${picked.length})` : 'Done'}
+            kind={mustCreate ? 'outline' : 'primary'}
+            onPress={finish}
+          />
+        </Pair>
+      </Compact>
     </Dialog>
   );
 }

@@ -36,7 +36,8 @@ export function QuestionHost({ children }: QuestionHostProps): ReactElement {
           emblem={<Icon name="warning-amber" size={size.iconLarge} color={tints.warning.text} />}
           onDismiss={() => answer(false)}
         >
-          <ScrollView>
+          {/* With large text it scrolls, which takes a stop for the keyboard. */}
+          <ScrollView tabIndex={0}>
             <AppText color={palette.secondary} centered>
               {asked.message}
             </AppText>

@@ -1,7 +1,8 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { View } from 'react-native';
 import { controlStyles } from '@/styles/controls';
-import { palette, size, typography } from '@/styles/tokens';
+import { sizedText } from '@/styles/text';
+import { palette, size } from '@/styles/tokens';
 import type { DayFieldProps } from './DayField';
 import { Field } from './Field';
 import { useShownError } from './FieldError';
@@ -24,7 +25,7 @@ export function DayField({ label, value, onChange, error }: DayFieldProps): Reac
 }
 
 const input: CSSProperties = {
-  ...typography.body,
+  ...sizedText('body').style,
   flexGrow: 1,
   minHeight: size.tap,
   padding: 0,

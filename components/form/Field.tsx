@@ -17,16 +17,19 @@ export function spokenLabel({ label, of }: Labelled): string {
 
 interface FieldProps extends Labelled {
   error?: string | null;
+  /** For an error that is a question. */
+  answers?: ReactNode;
   children: ReactNode;
 }
 
 /** A label above a control, with its error or hint below. */
-export function Field({ label, of, hint, error, children }: FieldProps): ReactElement {
+export function Field({ label, of, hint, error, answers, children }: FieldProps): ReactElement {
   return (
     <View style={styles.field}>
       <AppText variant={of ? 'smallStrong' : 'label'}>{label}</AppText>
       {children}
       {error ? <FieldError message={error} /> : hint ? <Hint>{hint}</Hint> : null}
+      {answers}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useCallback, useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { controlStyles } from '@/styles/controls';
-import { palette, space } from '@/styles/tokens';
+import { controlStyles, inputProps } from '@/styles/controls';
+import { space } from '@/styles/tokens';
 import type { Reading } from '@/utils/readings';
 import { Button } from '../buttons/Button';
 import { Row } from '../layout/Row';
@@ -44,8 +44,22 @@ export function NumberField({
   const insert = quantity ? append : null;
   useEffect(() => () => fieldBlurred(insert), [fieldBlurred, insert]);
 
+  const choices = shownError && reading.choices;
+
   return (
-    <Field {...labels} error={shownError}>
+    <Field
+      {...labels}
+      error={shownError}
+      answers={
+        choices ? (
+          <Row wrap>
+            {choices.map((choice) => (
+              <Button key={choice} title={choice} kind="outline" onPress={() => onChange(choice)} />
+            ))}
+          </Row>
+        ) : null
+      }
+    >
       <Row style={styles.controls}>
         {before}
         <TextInput
@@ -60,7 +74,7 @@ export function NumberField({
           onFocus={() => fieldFocused(insert)}
           onBlur={() => fieldBlurred(insert)}
           placeholder={placeholder}
-          placeholderTextColor={palette.secondary}
+          {...inputProps}
           style={[
             controlStyles.box,
             controlStyles.text,
@@ -71,13 +85,6 @@ export function NumberField({
         />
         {after}
       </Row>
-      {shownError && reading.choices ? (
-        <Row wrap>
-          {reading.choices.map((choice) => (
-            <Button key={choice} title={choice} kind="outline" onPress={() => onChange(choice)} />
-          ))}
-        </Row>
-      ) : null}
     </Field>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { controlStyles } from '@/styles/controls';
+import { controlStyles, inputProps } from '@/styles/controls';
 import { palette, radius, size, space } from '@/styles/tokens';
 import { IconButton } from '../buttons/IconButton';
 import { Row } from '../layout/Row';
@@ -19,7 +19,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElem
       <TextInput
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={palette.secondary}
+        {...inputProps}
         inputMode="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,7 +1,7 @@
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { controlStyles } from '@/styles/controls';
-import { palette, size, space } from '@/styles/tokens';
+import { controlStyles, inputProps } from '@/styles/controls';
+import { size, space } from '@/styles/tokens';
 import { Field, spokenLabel, type Labelled } from './Field';
 import { useShownError } from './FieldError';
 import { FormContext } from './FormContext';
@@ -26,7 +26,7 @@ export function TextField({ label, of, hint, value, onChange, error, ...input }:
         value={value}
         onChangeText={onChange}
         onFocus={() => fieldFocused(null)}
-        placeholderTextColor={palette.secondary}
+        {...inputProps}
         style={[
           controlStyles.box,
           controlStyles.text,

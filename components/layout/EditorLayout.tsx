@@ -5,11 +5,13 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { useFormControls } from '@/hooks/core/useFormControls';
 import { useFormScroll } from '@/hooks/core/useFormScroll';
 import type { Submission } from '@/hooks/core/useSubmit';
+import { useTextScale } from '@/styles/text';
 import { palette, size, space } from '@/styles/tokens';
 import { FormContext } from '../form/FormContext';
 import { QuantityKeys } from '../form/QuantityKeys';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
+import { Compact } from './Compact';
 import { Row } from './Row';
 
 interface EditorLayoutProps {
@@ -30,6 +32,7 @@ export function EditorLayout({
   const scroll = useFormScroll();
   const { scrollRef, contentRef, scrollProps } = scroll;
   const { controls, insert } = useFormControls(attempt, scroll);
+  const hasLargeText = useTextScale() > 1;
 
   // The keyboard's position is given in the window's terms, so it matters how much lies above this screen.
   const [height, setHeight] = useState(0);
@@ -46,17 +49,19 @@ export function EditorLayout({
           </View>
         </ScrollView>
         <View style={[styles.footer, { paddingBottom: space.sm + homeBar }]}>
-          {failure && !failure.field ? <Notice tint="danger" message={failure.message} /> : null}
-          {headline ? (
-            <Row spread style={styles.headline}>
-              {insert ? <QuantityKeys insert={insert} /> : null}
-              <AppText variant="label">{headline.label}</AppText>
-              <AppText variant="section" color={palette.accent} style={styles.figure} testID="headline">
-                {headline.value}
-              </AppText>
-            </Row>
-          ) : null}
-          {actions}
+          <Compact>
+            {failure && !failure.field ? <Notice tint="danger" message={failure.message} /> : null}
+            {headline ? (
+              <Row wrap style={styles.headline}>
+                {insert ? <QuantityKeys insert={insert} /> : null}
+                {insert && hasLargeText ? null : <AppText variant="label">{headline.label}</AppText>}
+                <AppText variant="section" color={palette.accent} style={styles.figure} testID="headline">
+                  {headline.value}
+                </AppText>
+              </Row>
+            ) : null}
+            {actions}
+          </Compact>
         </View>
       </KeyboardAvoidingView>
     </View>
@@ -69,10 +74,10 @@ const styles = StyleSheet.create({
   footer: {
     gap: space.xs,
     paddingHorizontal: space.lg,
-    paddingTop: space.xs,
+    paddingTop: space.sm,
     borderTopWidth: 1,
     borderTopColor: palette.cardBorder,
   },
-  headline: { minHeight: size.tap },
+  headline: { minHeight: size.tap, alignContent: 'center' },
   figure: { flexGrow: 1, textAlign: 'right' },
 });

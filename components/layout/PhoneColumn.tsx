@@ -10,7 +10,9 @@ interface PhoneColumnProps {
 export function PhoneColumn({ children }: PhoneColumnProps): ReactElement {
   return (
     <View style={styles.window}>
-      <View style={styles.column}>{children}</View>
+      <View role="main" style={styles.column}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import { useTextScale } from '@/styles/text';
 import { size, space } from '@/styles/tokens';
 
 interface RowProps {
@@ -17,16 +18,23 @@ export function Row({ spread, wrap, style, children }: RowProps): ReactElement {
 interface PairProps {
   /** How the row is divided, if not in halves. */
   shares?: readonly [number, number];
+  /** For buttons in a bar: with large text, they stack only if their titles do not fit side by side. */
+  snug?: boolean;
+  stacked?: boolean;
   children: ReactNode;
 }
 
 /** Two columns, which stack when large text needs the room. */
-export function Pair({ shares = [1, 1], children }: PairProps): ReactElement {
-  const narrowest = 2 * size.halfRow * useWindowDimensions().fontScale;
+export function Pair({ shares = [1, 1], snug, stacked, children }: PairProps): ReactElement {
+  const scale = useTextScale();
+  const basisOf = (share: number): DimensionValue => {
+    if (stacked) return '100%';
+    return snug && scale > 1 ? 'auto' : (2 * size.halfRow * scale * share) / (shares[0] + shares[1]);
+  };
   const columnOf = (share: number = 1): ViewStyle => ({
     flexGrow: share,
     flexShrink: 1,
-    flexBasis: (narrowest * share) / (shares[0] + shares[1]),
+    flexBasis: basisOf(share),
   });
   return (
     <View style={styles.pair}>

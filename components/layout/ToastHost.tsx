@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 import { elevation, palette, radius, size, space } from '@/styles/tokens';
 import { AppText } from '../ui/AppText';
+import { Compact } from './Compact';
 
 const ABOVE_ADD_BUTTON = size.tabBar + space.xxl + size.addButton + space.sm;
 
@@ -18,9 +19,11 @@ export function ToastHost({ children }: ToastHostProps): ReactElement {
       offsetBottom={bottom + ABOVE_ADD_BUTTON}
       renderToast={({ message, onHide }) => (
         <Pressable accessible={false} tabIndex={-1} onPress={onHide} style={styles.toast}>
-          <AppText variant="small" color={palette.onAccent} role="status">
-            {message}
-          </AppText>
+          <Compact>
+            <AppText variant="small" color={palette.onAccent} role="status">
+              {message}
+            </AppText>
+          </Compact>
         </Pressable>
       )}
     >

@@ -6,6 +6,7 @@ import { useAppSelector } from '@/store';
 import { size, space, tints, type Tint } from '@/styles/tokens';
 import { counted } from '@/utils/wording';
 import { Tappable } from '../buttons/Tappable';
+import { Compact } from '../layout/Compact';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -16,6 +17,7 @@ interface StripProps {
   tint: Tint;
   icon: IconName;
   message: string;
+  /** Leads to the whole story, so the message may be cut short. */
   children?: ReactNode;
 }
 
@@ -24,10 +26,20 @@ function Strip({ tint, icon, message, children }: StripProps): ReactElement {
   return (
     <Row style={[styles.strip, { backgroundColor: ground }]}>
       <Icon name={icon} size={size.iconSmall} color={text} />
-      <AppText variant="small" color={text} role="status" aria-live="polite" style={styles.message}>
-        {message}
-      </AppText>
-      {children}
+      <Compact>
+        {' '}
+        <AppText
+          variant="small"
+          color={text}
+          role="status"
+          aria-live="polite"
+          numberOfLines={children ? 3 : undefined}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {children}
+      </Compact>
     </Row>
   );
 }
@@ -41,18 +53,21 @@ function LostEditsStrip({ first, edits }: LostEditsStripProps): ReactElement {
   const [reviewing, setReviewing] = useState(false);
   const others = edits.length > 1 ? `, and ${edits.length - 1} more` : '';
   return (
-    <Strip
-      tint="info"
-      icon="history"
-      message={`Another device replaced your change to ${recordName(first.record)}${others}.`}
-    >
-      <Tappable label="Review replaced changes" onPress={() => setReviewing(true)}>
-        <AppText variant="smallStrong" color={tints.info.text} style={styles.action}>
-          Review
-        </AppText>
-      </Tappable>
+    <>
+      {' '}
+      <Strip
+        tint="info"
+        icon="history"
+        message={`Another device replaced your change to ${recordName(first.record)}${others}.`}
+      >
+        <Tappable label="Review replaced changes" onPress={() => setReviewing(true)}>
+          <AppText variant="smallStrong" color={tints.info.text} style={styles.action}>
+            Review
+          </AppText>
+        </Tappable>
+      </Strip>{' '}
       {reviewing ? <LostEditsDialog edits={edits} onDismiss={() => setReviewing(false)} /> : null}
-    </Strip>
+    </>
   );
 }
 
@@ -87,6 +102,6 @@ export function SyncBanner(): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: space.lg },
-  message: { flexGrow: 1, paddingVertical: space.sm },
+  message: { flex: 1, marginVertical: space.sm },
   action: { textDecorationLine: 'underline' },
 });

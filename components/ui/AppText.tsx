@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { palette, typography } from '@/styles/tokens';
-
-export type TextVariant = keyof typeof typography;
+import { sizedText, TextScaleLimit, type TextVariant } from '@/styles/text';
+import { palette } from '@/styles/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,24 +16,28 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  return <Text {...rest} style={[styles.text, typography[variant], { color }, centered && styles.centered, style]} />;
+  const sized = sizedText(variant, useContext(TextScaleLimit));
+  return (
+    <Text {...rest} {...sized} style={[styles.text, sized.style, { color }, centered && styles.centered, style]} />
+  );
 }
 
 interface HintProps {
+  centered?: boolean;
   children: string;
 }
 
 /** Quiet help under a field or a figure. */
-export function Hint({ children }: HintProps): ReactElement {
+export function Hint({ centered, children }: HintProps): ReactElement {
   return (
-    <AppText variant="small" color={palette.secondaryOnTint}>
+    <AppText variant="small" color={palette.secondaryOnTint} centered={centered}>
       {children}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  // Without this, a long name in a row pushes its neighbours off the screen.
-  text: { flexShrink: 1 },
+  // Without these, a long name or one long word in a row pushes its neighbours off the screen.
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

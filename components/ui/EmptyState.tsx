@@ -29,5 +29,5 @@ export function EmptyState({ icon, title, hint, children }: EmptyStateProps): Re
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: 'center', gap: space.md, padding: space.xxxl },
+  empty: { alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xxxl },
 });

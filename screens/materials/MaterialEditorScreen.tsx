@@ -81,7 +81,7 @@ function MaterialForm({ stored, edits }: MaterialFormProps): ReactElement {
           <NumberField
             quantity
             label="Package quantity"
-            hint="Such as 12 × 330"
+            hint="500, or 12 × 330"
             value={draft.packageQty}
             onChange={(packageQty) => change({ packageQty })}
             reading={reading.packageQty}

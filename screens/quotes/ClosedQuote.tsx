@@ -35,7 +35,7 @@ export function ClosedQuote({ quote, sharesNumber, actions }: ClosedQuoteProps):
     <EditorLayout
       submission={actions.submission}
       actions={
-        <Pair>
+        <Pair snug>
           <Button title="Duplicate" kind="outline" disabled={busy} onPress={actions.duplicate} />
           <Button title="Export PDF" disabled={busy} onPress={actions.exportPdf} />
         </Pair>
@@ -46,12 +46,14 @@ export function ClosedQuote({ quote, sharesNumber, actions }: ClosedQuoteProps):
         <AppText variant="hero" color={palette.accent} centered testID="headline">
           {totals && money(totals.total, currency)}
         </AppText>
-        <Row wrap>
+        <Row wrap style={styles.badges}>
           {quoteBadges(quote, sharesNumber).map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}
         </Row>
-        {quote.closedAt ? <Hint>{`Prices fixed on ${dayText(dayOf(Date.parse(quote.closedAt)))}`}</Hint> : null}
+        {quote.closedAt ? (
+          <Hint centered>{`Prices fixed on ${dayText(dayOf(Date.parse(quote.closedAt)))}`}</Hint>
+        ) : null}
       </View>
       <Card>
         <FigureRow label="Customer" value={quote.customerName} />
@@ -86,5 +88,6 @@ export function ClosedQuote({ quote, sharesNumber, actions }: ClosedQuoteProps):
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  badges: { justifyContent: 'center' },
   line: { flex: 1 },
 });

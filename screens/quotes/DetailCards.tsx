@@ -28,7 +28,7 @@ export function CustomerCard({ form: { draft, change, reading }, gap }: Customer
       />
       <TextField
         label="Customer contact"
-        placeholder="Phone, e-mail or address"
+        placeholder="Phone or e-mail"
         autoCapitalize="none"
         value={draft.customerContact}
         onChange={(customerContact) => change({ customerContact })}

@@ -61,7 +61,7 @@ function QuoteEditor({ stored, reload }: QuoteEditorProps): ReactElement {
             <Button title="Save as a new quote" disabled={busy} onPress={actions.save} />
           </>
         ) : (
-          <Pair>
+          <Pair snug>
             <Button title="Export PDF" kind="outline" disabled={busy} onPress={actions.exportPdf} />
             <Button title="Save" disabled={busy} onPress={actions.save} />
           </Pair>

@@ -19,6 +19,9 @@ import { palette, size, space } from '@/styles/tokens';
 import { amount } from '@/utils/display';
 import { amountFieldText, fieldText, ruled } from '@/utils/readings';
 
+/** The characters that each field shows whole while the two share a row on a small phone. */
+const FITS = { qty: 8, price: 10 };
+
 interface QuoteLineTileProps {
   reading: QuoteLineReading;
   currency: string;
@@ -33,6 +36,7 @@ export const QuoteLineTile = memo(function QuoteLineTile({
   const { draft, product, qty, override, input } = reading;
   const name = product?.name ?? draft.nameSnapshot;
   const livePrice = product ? product.sellPrice : draft.unitPrice;
+  const priceText = draft.override ?? (livePrice === null ? '' : amountFieldText(livePrice, currency));
   const lineTotal = input && isPriced(input) ? lineTotalOf(input, currency) : undefined;
   const problem = lineTotal === null ? 'tooLarge' : override ? null : product?.problem;
   const edit = (changes: Partial<QuoteLineDraft>): void => edits.changeLine(draft.id, changes);
@@ -58,7 +62,7 @@ export const QuoteLineTile = memo(function QuoteLineTile({
       picture={<Thumbnail mediaId={product ? product.photoPath : draft.photoSnapshot} size={size.tap} />}
       onRemove={() => edits.removeLine(draft.id)}
     >
-      <Pair shares={[3, 2]}>
+      <Pair shares={[3, 2]} stacked={priceText.length > FITS.price || draft.qty.length > FITS.qty}>
         <NumberField
           quantity
           label="Quantity"
@@ -72,13 +76,13 @@ export const QuoteLineTile = memo(function QuoteLineTile({
         <NumberField
           label="Unit price"
           of={name}
-          value={draft.override ?? (livePrice === null ? '' : amountFieldText(livePrice, currency))}
+          value={priceText}
           onChange={(text) => edit({ override: text })}
           reading={override ?? ruled(livePrice)}
         />
       </Pair>
       {override ? (
-        <Row spread>
+        <Row spread wrap>
           <View style={styles.override}>
             <Badge label="Overridden" tint="warning" />
             <Hint>{`Current price ${livePrice === null ? NO_FIGURE : amount(livePrice, currency)}`}</Hint>
@@ -103,5 +107,5 @@ export const QuoteLineTile = memo(function QuoteLineTile({
 });
 
 const styles = StyleSheet.create({
-  override: { flex: 1, alignItems: 'flex-start', gap: space.xs },
+  override: { flexShrink: 1, alignItems: 'flex-start', gap: space.xs },
 });

@@ -5,7 +5,8 @@ import { Notice } from '@/components/ui/Notice';
 import { discountDraft } from '@/hooks/quotes/quoteDraft';
 import type { QuoteForm } from '@/hooks/quotes/useQuoteForm';
 import { discountForTotal } from '@/pricing/quote';
-import type { Tint } from '@/styles/tokens';
+import { useTextScale } from '@/styles/text';
+import { LARGE_TEXT, type Tint } from '@/styles/tokens';
 import { amount } from '@/utils/display';
 import { readMoney, ruled } from '@/utils/readings';
 
@@ -52,6 +53,8 @@ export function SetTotal({ form: { draft, change, reading, currency } }: SetTota
     setOutcome({ ...found, wanted: target });
   };
   const stillHolds = outcome !== null && outcome.total === totals?.total && outcome.discount === totals.discount;
+  const button = <Button title="Set total" kind="outline" disabled={!canApply} onPress={apply} />;
+  const hasRoom = useTextScale() < LARGE_TEXT.compactScale;
 
   return (
     <>
@@ -61,8 +64,9 @@ export function SetTotal({ form: { draft, change, reading, currency } }: SetTota
         value={text}
         onChange={setText}
         reading={wanted}
-        after={<Button title="Set total" kind="outline" disabled={!canApply} onPress={apply} />}
+        after={hasRoom ? button : null}
       />
+      {hasRoom ? null : button}
       {stillHolds ? <Notice {...explain(outcome, currency)} /> : null}
     </>
   );

@@ -11,7 +11,7 @@ interface GateLayoutProps {
 export function GateLayout({ children }: GateLayoutProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <ScrollView role="main" contentContainerStyle={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+    <ScrollView contentContainerStyle={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
       <View style={styles.content}>{children}</View>
     </ScrollView>
   );
