@@ -13,6 +13,8 @@ test.each([
   ['Żółty ser', 'zolty ser'],
   ['İNCİR', 'incir'],
   ['Bột mì', 'bot mi'],
+  ['Èlùbọ́ iṣu', 'elubo isu'],
+  ['Lǜdòu', 'ludou'],
   ['Baker’s yeast', "baker's yeast"],
   ['ΚΑΦΈΣ', 'καφες'],
   ['Свёкла', 'свекла'],
@@ -21,10 +23,8 @@ test.each([
   expect(searchKey(name)).toBe(searchKey(typed));
 });
 
-test('every accented letter of the European and Vietnamese alphabets is found by the plain one', () => {
-  const letters = Array.from({ length: 0x1f00 }, (_, code) => String.fromCharCode(code)).filter((letter) =>
-    /[\u00c0-\u017f\u0218-\u021b\u1ea0-\u1ef9]/.test(letter),
-  );
+test('every accented letter of the Latin script is found by the plain one', () => {
+  const letters = Array.from({ length: 0x1f00 }, (_, code) => String.fromCharCode(code));
   const accented = letters.filter((letter) => /^[a-z][\u0300-\u036f]+$/i.test(letter.normalize('NFD')));
   expect(accented.filter((letter) => searchKey(letter) !== letter.normalize('NFD')[0]!.toLowerCase())).toEqual([]);
 });
