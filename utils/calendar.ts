@@ -30,6 +30,11 @@ export function dayText(day: string): string {
   return dayjs(noonOf(day)).format('D MMM YYYY');
 }
 
+/** "6 Jan, 09:44". */
+export function momentText(moment: string | number): string {
+  return dayjs(moment).format('D MMM, HH:mm');
+}
+
 export function thisMonth(): string {
   return dayjs().format(MONTH);
 }

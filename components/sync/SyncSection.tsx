@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/hooks/core/useAccount';
 import { useAsk } from '@/hooks/core/useAsk';
@@ -7,6 +6,7 @@ import { useSessionActions } from '@/hooks/session/useSessionActions';
 import { readSyncBacklog, useSyncBacklog, type SyncBacklog } from '@/hooks/session/useSyncBacklog';
 import type { SyncStatus } from '@/services/core/sync/scheduler';
 import { useAppSelector } from '@/store';
+import { momentText } from '@/utils/calendar';
 import { counted } from '@/utils/wording';
 import { Button } from '../buttons/Button';
 import { Row } from '../layout/Row';
@@ -62,7 +62,7 @@ export function SyncSection(): ReactElement {
           <Icon name={icon} />
           <AppText variant="label">{summary}</AppText>
         </Row>
-        {status.syncedAt ? <Hint>{`Last synced ${dayjs(status.syncedAt).format('D MMM, HH:mm')}`}</Hint> : null}
+        {status.syncedAt ? <Hint>{`Last synced ${momentText(status.syncedAt)}`}</Hint> : null}
         {email ? <Hint>{`Signed in as ${email}`}</Hint> : null}
       </Card>
       {backlog?.refused.map(({ id, record, reason }) => (
@@ -72,6 +72,7 @@ export function SyncSection(): ReactElement {
           message={`The server refused ${record ? recordName(record) : 'a photo'}. ${reason}`}
         />
       ))}
+      {backlog?.refused.length ? <Hint>Nothing is lost. Edit it or tap Sync now to send it again.</Hint> : null}
       {failure ? <Notice tint="danger" message={failure.message} /> : null}
       <Button title="Sync now" icon="sync" kind="outline" onPress={syncNow} />
       <Button title="Sign out" icon="logout" kind="danger" onPress={() => void submit(confirmSignOut)} />

@@ -2,6 +2,7 @@ import type { SyncRecord } from '@/models/wire';
 import type { PullProgress } from '@/services/core/sync/pull';
 import type { Unsynced } from '@/services/core/sync/queue';
 import type { SyncProblem } from '@/services/core/sync/scheduler';
+import { packageSummary, rate } from '@/utils/display';
 import { counted } from '@/utils/wording';
 
 export function progressText({ received, remaining }: PullProgress): string {
@@ -31,5 +32,19 @@ export function recordName(record: SyncRecord): string {
       return `the ${record.kind} ${record.name}`;
     case 'quotes':
       return `quote #${record.number}${record.customerName && ` for ${record.customerName}`}`;
+  }
+}
+
+/** Enough of a version for the owner to recognise it. */
+export function recordGist(record: SyncRecord, currency: string): string {
+  switch (record.table) {
+    case 'profiles':
+      return `${record.name || 'no business name'}, ${record.currency}`;
+    case 'materials':
+      return packageSummary(record, currency);
+    case 'products':
+      return `${counted(record.lines.length, 'recipe line')}, margin ${rate(record.marginPct)}`;
+    case 'quotes':
+      return `${counted(record.lines.length, 'item')}, ${record.status}`;
   }
 }
