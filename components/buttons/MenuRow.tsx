@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, radius, size, space } from '@/styles/tokens';
+import { palette, radius, size, space, tints } from '@/styles/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Tappable } from './Tappable';
@@ -9,16 +9,20 @@ interface MenuRowProps {
   icon: IconName;
   /** Takes the icon's place. */
   picture?: ReactNode;
+  /** For a step, which a tick then marks. */
+  done?: boolean;
   title: string;
   summary: string;
   onPress: () => void;
 }
 
 /** A tinted row that opens a screen, and says what is set there. */
-export function MenuRow({ icon, picture, title, summary, onPress }: MenuRowProps): ReactElement {
+export function MenuRow({ icon, picture, done, title, summary, onPress }: MenuRowProps): ReactElement {
   return (
-    <Tappable label={`${title}, ${summary}`} onPress={onPress} style={styles.row}>
-      <View style={styles.emblem}>{picture ?? <Icon name={icon} />}</View>
+    <Tappable label={`${title}, ${done ? 'done, ' : ''}${summary}`} onPress={onPress} style={styles.row}>
+      <View style={styles.emblem}>
+        {picture ?? (done ? <Icon name="check-circle" color={tints.success.text} /> : <Icon name={icon} />)}
+      </View>
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="small" color={palette.secondaryOnTint} numberOfLines={3}>

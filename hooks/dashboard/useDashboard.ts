@@ -4,11 +4,12 @@ import { readMonthFigures, type MonthFigures } from '@/services/entities/dashboa
 import { readProfile } from '@/services/entities/profileQueries';
 import { thisMonth } from '@/utils/calendar';
 import { useLiveQuery, type LiveQuery } from '../core/useLiveQuery';
+import { readStepsDone, type StepsDone } from './firstSteps';
 
 export interface Dashboard {
   month: string;
   setMonth: (month: string) => void;
-  query: LiveQuery<{ figures: MonthFigures; currency: string }>;
+  query: LiveQuery<{ figures: MonthFigures; currency: string; stepsDone: StepsDone | null }>;
 }
 
 export function useDashboard(): Dashboard {
@@ -17,10 +18,12 @@ export function useDashboard(): Dashboard {
   const month = chosen ?? thisMonth();
   const query = useLiveQuery(
     useCallback(
-      async (sql: Reader) => ({
-        figures: await readMonthFigures(sql, month),
-        currency: (await readProfile(sql)).currency,
-      }),
+      async (sql: Reader) => {
+        const figures = await readMonthFigures(sql, month);
+        const profile = await readProfile(sql);
+        const stepsDone = figures.issued === 0 ? await readStepsDone(sql, profile) : null;
+        return { figures, currency: profile.currency, stepsDone };
+      },
       [month],
     ),
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/buttons/Button';
+import { FirstSteps } from '@/components/dashboard/FirstSteps';
 import { MonthPicker } from '@/components/dashboard/MonthPicker';
 import { MonthSummary } from '@/components/dashboard/MonthSummary';
 import { TopItemsChart } from '@/components/dashboard/TopItemsChart';
@@ -16,15 +17,18 @@ export function DashboardScreen(): ReactElement {
     <ScrollPage>
       <MonthPicker month={month} onChange={setMonth} />
       <Loaded query={query}>
-        {({ figures, currency }) =>
+        {({ figures, currency, stepsDone }) =>
           figures.issued === 0 ? (
-            <EmptyState
-              icon="bar-chart"
-              title="No quotes this month"
-              hint="Your totals and most quoted items will show here."
-            >
-              <Button title="New quote" icon="add" onPress={() => navigation.navigate('QuoteEditor')} />
-            </EmptyState>
+            <>
+              {stepsDone ? <FirstSteps done={stepsDone} currency={currency} /> : null}
+              <EmptyState
+                icon="bar-chart"
+                title="No quotes this month"
+                hint="Your totals and most quoted items will show here."
+              >
+                <Button title="New quote" icon="add" onPress={() => navigation.navigate('QuoteEditor')} />
+              </EmptyState>
+            </>
           ) : (
             <>
               <MonthSummary figures={figures} currency={currency} />

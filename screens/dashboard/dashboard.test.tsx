@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Rect } from 'react-native-svg';
 import { setQuoteStatus } from '@/services/entities/quoteCommands';
 import { openTestAccount } from '@/testing/accounts';
-import { expectFigures, renderApp, settled, tap } from '@/testing/renderApp';
+import { expectFigures, fill, renderApp, settled, tap } from '@/testing/renderApp';
 import { saveQuoteOf } from '@/testing/sampleQuote';
 import { addMonths, monthText, thisMonth, today } from '@/utils/calendar';
 
@@ -56,4 +56,17 @@ test('the picker moves between months, and an empty one offers a new quote', asy
   expect(await screen.findByText('No quotes this month')).toBeOnTheScreen();
   await tap('New quote');
   expect(await screen.findByLabelText('Customer name')).toBeOnTheScreen();
+});
+
+test('first steps lead to the editors, are ticked off, and go once there is a quote', async () => {
+  const account = await renderApp();
+  await tap(/^Add a material, What/);
+  await fill({ Name: 'Flour', 'Purchase price': '2', 'Package quantity': '500' });
+  await tap('Save');
+  expect(await screen.findByLabelText(/^Add a material, done/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^(Set your currency and VAT|Build a product), done/)).toBeNull();
+
+  await settled(() => saveQuoteOf(account, [['Cake', '1', 500]], { date: '2020-01-15' }));
+  await waitFor(() => expect(screen.queryByText('First steps')).toBeNull());
+  expect(screen.getByText('No quotes this month')).toBeOnTheScreen();
 });
