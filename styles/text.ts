@@ -5,7 +5,7 @@ import { LARGE_TEXT, typography } from './tokens';
 
 export type TextVariant = keyof typeof typography;
 
-/** How far the text below it follows the device's text size. */
+/** How far the text below it follows the device's text size. Under 1, it shrinks the text. */
 export const TextScaleLimit = createContext<number>(LARGE_TEXT.scale);
 
 interface SizedText {
@@ -19,7 +19,7 @@ export function sizedText(variant: TextVariant, limit: number = LARGE_TEXT.scale
   const most = Math.min(limit, LARGE_TEXT.fontSize / fontSize);
   return {
     style: { ...typography[variant], fontSize: fontSize * Math.min(BROWSER_TEXT_SCALE, most) },
-    maxFontSizeMultiplier: most,
+    maxFontSizeMultiplier: Math.max(1, most),
   };
 }
 

@@ -45,6 +45,8 @@ export const size = {
   iconLarge: 48,
   /** The narrowest that half of a row may get, at normal text size, before the row stacks. */
   halfRow: 128,
+  /** The width that a figure has on a small phone, in a card and beside a thumbnail. */
+  figure: 232,
   dialog: 400,
   sheet: 600,
   column: 480,

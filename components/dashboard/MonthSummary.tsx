@@ -5,8 +5,9 @@ import { palette, radius, space } from '@/styles/tokens';
 import { money } from '@/utils/display';
 import { counted } from '@/utils/wording';
 import { FigureRow, NO_FIGURE } from '../data/FigureRow';
+import { FigureText } from '../data/FigureText';
 import { Pair } from '../layout/Row';
-import { AppText, Hint } from '../ui/AppText';
+import { Hint } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 
@@ -23,9 +24,9 @@ function Figure({ label, value, detail, leading }: FigureProps): ReactElement {
   return (
     <View accessible role="group" aria-label={spoken} style={!leading && styles.tile}>
       <Hint>{label}</Hint>
-      <AppText variant={leading ? 'hero' : 'figure'} color={leading ? palette.accent : palette.accentOnTint}>
+      <FigureText variant={leading ? 'hero' : 'figure'} color={leading ? palette.accent : palette.accentOnTint}>
         {value}
-      </AppText>
+      </FigureText>
       {detail ? <Hint>{detail}</Hint> : null}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, space } from '@/styles/tokens';
-import { AppText } from '../ui/AppText';
+import { FigureText } from './FigureText';
 
 /** In place of a figure that cannot be worked out yet. */
 export const NO_FIGURE = '—';
@@ -18,16 +18,16 @@ interface FigureRowProps {
 export function FigureRow({ label, value, total, color }: FigureRowProps): ReactElement {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={[styles.row, total && styles.total]}>
-      <AppText variant={total ? 'title' : 'body'} color={total ? palette.text : palette.secondaryOnTint}>
+      <FigureText variant={total ? 'title' : 'body'} color={total ? palette.text : palette.secondaryOnTint}>
         {label}
-      </AppText>
-      <AppText
+      </FigureText>
+      <FigureText
         variant={total ? 'figure' : 'label'}
         color={color ?? (total ? palette.accent : palette.text)}
         style={styles.value}
       >
         {value}
-      </AppText>
+      </FigureText>
     </View>
   );
 }

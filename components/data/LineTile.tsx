@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { skippedOffscreen } from '@/styles/offscreen';
+import { offscreen } from '@/styles/offscreen';
 import { radius, space } from '@/styles/tokens';
 import { IconButton } from '../buttons/IconButton';
+import { RefusedContext } from '../form/FormContext';
 import { Row } from '../layout/Row';
 import { AppText, Hint } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -20,8 +21,9 @@ interface LineTileProps {
 
 /** One line of a recipe or a quote. */
 export function LineTile({ name, caption, flag, picture, onRemove, children }: LineTileProps): ReactElement {
+  const outOfSight = useContext(RefusedContext) ? offscreen.laidOut : offscreen.skipped;
   return (
-    <View role="group" aria-label={name} style={[cardStyles.card, styles.tile]}>
+    <View role="group" aria-label={name} style={[cardStyles.card, styles.tile, outOfSight]}>
       <Row>
         {picture}
         <View style={styles.heading}>
@@ -37,6 +39,6 @@ export function LineTile({ name, caption, flag, picture, onRemove, children }: L
 }
 
 const styles = StyleSheet.create({
-  tile: { ...skippedOffscreen, gap: space.sm, padding: space.md, borderRadius: radius.tile },
+  tile: { gap: space.sm, padding: space.md, borderRadius: radius.tile },
   heading: { flex: 1, alignItems: 'flex-start' },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '@/styles/text';
 import { palette, size, space, type Tint } from '@/styles/tokens';
 import { Tappable } from '../buttons/Tappable';
 import { Row } from '../layout/Row';
@@ -7,6 +8,7 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { cardStyles } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
+import { FigureText } from './FigureText';
 
 export interface BadgeSpec {
   label: string;
@@ -33,12 +35,13 @@ interface ListCardProps {
 
 export function ListCard({ face, onPress }: ListCardProps): ReactElement {
   const { title, badges, detail, figure, picture } = face;
+  const titleLines = Math.round(2 * useTextScale());
   return (
     <Tappable label={spokenFace(face)} onPress={onPress} style={[cardStyles.card, styles.card]}>
       {picture}
       <View style={styles.body}>
         <Row spread wrap>
-          <AppText variant="title" numberOfLines={2}>
+          <AppText variant="title" numberOfLines={titleLines}>
             {title}
           </AppText>
           <Row wrap style={styles.shrink}>
@@ -54,12 +57,12 @@ export function ListCard({ face, onPress }: ListCardProps): ReactElement {
               {detail.text}
             </AppText>
           </Row>
-          <AppText
+          <FigureText
             variant={figure.problem ? 'small' : 'strong'}
             color={figure.problem ? palette.error : palette.accent}
           >
             {figure.text}
-          </AppText>
+          </FigureText>
         </Row>
       </View>
     </Tappable>

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { elevation, palette, radius, size, space } from '@/styles/tokens';
-import { Compact } from '../layout/Compact';
 import { AppText } from '../ui/AppText';
 
 interface DialogProps {
@@ -24,13 +23,10 @@ export function Dialog({ title, emblem, tall, onDismiss, children }: DialogProps
         <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
           <View style={[styles.panel, tall && styles.tall]} onAccessibilityEscape={onDismiss}>
-            {emblem ? <View style={styles.emblem}>{emblem}</View> : null}
-            <Compact>
-              {' '}
-              <AppText variant="title" role="heading" centered numberOfLines={4} style={styles.title}>
-                {title}
-              </AppText>
-            </Compact>
+            {emblem ? <View style={styles.emblem}>{emblem}</View> : null}{' '}
+            <AppText variant="title" role="heading" centered numberOfLines={4} style={styles.title}>
+              {title}
+            </AppText>
             {children}
           </View>
         </View>

@@ -21,3 +21,6 @@ export const FormContext = createContext<FormControls>({
   fieldFocused: ignore,
   fieldBlurred: ignore,
 });
+
+/** From a refused submit to the next edit, when the form scrolls to an error and needs every true height above it. */
+export const RefusedContext = createContext(false);

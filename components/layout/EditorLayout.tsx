@@ -7,7 +7,8 @@ import { useFormScroll } from '@/hooks/core/useFormScroll';
 import type { Submission } from '@/hooks/core/useSubmit';
 import { useTextScale } from '@/styles/text';
 import { palette, size, space } from '@/styles/tokens';
-import { FormContext } from '../form/FormContext';
+import { FigureText } from '../data/FigureText';
+import { FormContext, RefusedContext } from '../form/FormContext';
 import { QuantityKeys } from '../form/QuantityKeys';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
@@ -45,7 +46,9 @@ export function EditorLayout({
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={above - homeBar} style={styles.screen}>
         <ScrollView ref={scrollRef} {...scrollProps} keyboardShouldPersistTaps="handled">
           <View ref={contentRef} collapsable={false} style={styles.content}>
-            <FormContext value={controls}>{children}</FormContext>
+            <FormContext value={controls}>
+              <RefusedContext value={failure !== null}>{children}</RefusedContext>
+            </FormContext>
           </View>
         </ScrollView>
         <View style={[styles.footer, { paddingBottom: space.sm + homeBar }]}>
@@ -55,9 +58,9 @@ export function EditorLayout({
               <Row wrap style={styles.headline}>
                 {insert ? <QuantityKeys insert={insert} /> : null}
                 {insert && hasLargeText ? null : <AppText variant="label">{headline.label}</AppText>}
-                <AppText variant="section" color={palette.accent} style={styles.figure} testID="headline">
+                <FigureText variant="section" color={palette.accent} style={styles.figure} testID="headline">
                   {headline.value}
-                </AppText>
+                </FigureText>
               </Row>
             ) : null}
             {actions}

@@ -43,14 +43,9 @@ function Lines({ document }: DocumentPreviewProps): ReactElement {
           {hasPhotos ? (
             <View style={styles.photo}>{photo ? <Thumbnail mediaId={photo} size={size.tap} /> : null}</View>
           ) : null}
-          <View accessible style={styles.lineText}>
+          <View style={styles.lineText}>
             <AppText>{name}</AppText>
-            <Row wrap>
-              <Hint>{`${qty} × ${unitPrice}`}</Hint>
-              <AppText variant="label" style={styles.amount}>
-                {amount}
-              </AppText>
-            </Row>
+            <FigureRow label={`${qty} × ${unitPrice}`} value={amount} />
           </View>
         </Row>
       ))}
@@ -108,5 +103,4 @@ const styles = StyleSheet.create({
   steps: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderTopColor: palette.cardBorder },
   photo: { width: size.tap },
   lineText: { flex: 1 },
-  amount: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

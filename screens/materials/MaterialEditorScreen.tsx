@@ -81,7 +81,7 @@ function MaterialForm({ stored, edits }: MaterialFormProps): ReactElement {
           <NumberField
             quantity
             label="Package quantity"
-            hint="500, or 12 × 330"
+            hint="Like 500 or 6 × 330"
             value={draft.packageQty}
             onChange={(packageQty) => change({ packageQty })}
             reading={reading.packageQty}

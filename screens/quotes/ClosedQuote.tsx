@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/buttons/Button';
-import { FigureRow } from '@/components/data/FigureRow';
+import { FigureRow, NO_FIGURE } from '@/components/data/FigureRow';
+import { FigureText } from '@/components/data/FigureText';
 import { EditorLayout } from '@/components/layout/EditorLayout';
 import { Pair, Row } from '@/components/layout/Row';
 import { AppText, Hint } from '@/components/ui/AppText';
@@ -43,9 +44,9 @@ export function ClosedQuote({ quote, sharesNumber, actions }: ClosedQuoteProps):
     >
       {/* Nothing else here takes the focus, and a keyboard needs it to scroll. */}
       <View style={styles.hero} tabIndex={0}>
-        <AppText variant="hero" color={palette.accent} centered testID="headline">
-          {totals && money(totals.total, currency)}
-        </AppText>
+        <FigureText variant="hero" color={palette.accent} centered testID="headline">
+          {totals ? money(totals.total, currency) : NO_FIGURE}
+        </FigureText>
         <Row wrap style={styles.badges}>
           {quoteBadges(quote, sharesNumber).map((badge) => (
             <Badge key={badge.label} {...badge} />

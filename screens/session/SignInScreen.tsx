@@ -29,7 +29,7 @@ export function SignInScreen({ expired, onSignedIn }: SignInScreenProps): ReactE
           accessible={false}
           style={styles.icon}
         />
-        <AppText variant="figure" role="heading" centered>
+        <AppText variant="figure" role="heading" aria-level={1} centered>
           Materials Quoting
         </AppText>
         <AppText color={palette.secondary} centered>
