@@ -5,15 +5,16 @@ import { source } from 'axe-core';
 const CONTROLS =
   'button, input, select, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
 
-/** No serious axe violation, no control under 44 by 44, and no text or control past the side of the screen. */
+/**
+ * No axe violation, no control under 44 by 44, nothing past the side of the screen, no text that spills out of its
+ * box, and no number that is split over two lines.
+ */
 export async function audit(page: Page, screen: string) {
-  await page.evaluate(source);
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(source);
   const findings = () =>
     page.evaluate(async (controls) => {
-      const { violations } = await (window as unknown as { axe: typeof Axe }).axe.run({ iframes: false });
-      const found = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+      const { violations } = await (window as unknown as { axe: typeof Axe }).axe.run({ resultTypes: ['violations'] });
+      const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 
       for (const element of document.querySelectorAll(`${controls}, [dir=auto]`)) {
         if (!element.checkVisibility() || element.closest('[aria-hidden=true]')) continue;
@@ -21,6 +22,17 @@ export async function audit(page: Page, screen: string) {
         const name = element.getAttribute('aria-label') ?? element.textContent;
         if (element.matches(controls) && Math.min(width, height) < 43.5) found.push(`${width} × ${height}: ${name}`);
         if (left < 0 || right > innerWidth + 0.5) found.push(`off the screen: ${name}`);
+        if (element.matches(controls) || !(element.firstChild instanceof Text)) continue;
+
+        const { overflowX, fontSize } = getComputedStyle(element);
+        const spill = Math.max(element.scrollWidth - width, element.scrollHeight - height);
+        if (overflowX === 'visible' && spill > parseFloat(fontSize) / 4) found.push(`spills: ${name}`);
+        for (const { 0: number, index } of element.firstChild.data.matchAll(/\d[\d.,]+\d/g)) {
+          const range = new Range();
+          range.setStart(element.firstChild, index);
+          range.setEnd(element.firstChild, index + number.length);
+          if (range.getClientRects().length > 1) found.push(`split: ${number} in ${name}`);
+        }
       }
       return found;
     }, CONTROLS);
