@@ -44,6 +44,7 @@ for (const fontSize of [16, 32]) {
       await app.fill({ 'Equal quantity of equivalence 1': '0.6' });
       await audit(page, 'Material editor');
       await app.save();
+      await expect(app.row(LONG_NAME)).toBeVisible();
       await audit(page, 'Materials');
 
       await app.startProduct({ name: LONG_NAME, lines: [[LONG_NAME, '100/3', 'm2']], margin: '50' });
@@ -55,6 +56,7 @@ for (const fontSize of [16, 32]) {
       await app.answer('Done');
       await audit(page, 'Product editor');
       await app.save();
+      await expect(app.row(LONG_NAME)).toBeVisible();
       await audit(page, 'Products');
 
       await app.startQuote({ customer: LONG_NAME, items: [[LONG_NAME, '12.5']] });
@@ -64,6 +66,7 @@ for (const fontSize of [16, 32]) {
       await app.fill({ 'Wanted total': '1499999999999' });
       await app.tap('Set total');
       await app.save();
+      await expect(app.row(`#1 ${LONG_NAME}`)).toBeVisible();
       await audit(page, 'Quotes');
       await app.row(`#1 ${LONG_NAME}`).click();
       await app.tap('Mark accepted');
@@ -72,11 +75,12 @@ for (const fontSize of [16, 32]) {
       await app.closeQuote();
       await audit(page, 'Closed quote');
       await app.tap('Export PDF');
-      await expect(page.getByRole('heading', { name: 'PDF preview' })).toBeVisible();
+      await expect(page.getByTestId('document')).toBeVisible();
       await audit(page, 'PDF preview');
       await app.tap('Back');
       await app.tap('Back');
       await app.tab('Dashboard');
+      await expect(app.text('Most quoted items')).toBeVisible();
       await audit(page, 'Dashboard');
       await app.edit('Materials', LONG_NAME);
       await app.tap('Delete');

@@ -24,7 +24,7 @@ export interface CardFace {
   picture?: ReactNode;
 }
 
-export function spokenFace({ title, badges, detail, figure }: CardFace): string {
+function spokenFace({ title, badges, detail, figure }: CardFace): string {
   return [title, ...badges.map(({ label }) => label), detail.text, figure.text].join(', ');
 }
 
@@ -53,9 +53,9 @@ export function ListCard({ face, onPress }: ListCardProps): ReactElement {
         <Row spread wrap>
           <Row style={styles.shrink}>
             <Icon name={detail.icon} size={size.iconSmall} />
-            <AppText variant="small" color={palette.secondary}>
+            <FigureText variant="small" color={palette.secondary}>
               {detail.text}
-            </AppText>
+            </FigureText>
           </Row>
           <FigureText
             variant={figure.problem ? 'small' : 'strong'}
