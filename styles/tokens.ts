@@ -31,7 +31,7 @@ export type Tint = keyof typeof tints;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 
-export const radius = { control: 8, tile: 12, chart: 16, round: 999 } as const;
+export const radius = { control: 8, tile: 12, round: 999 } as const;
 
 export const size = {
   tap: 44,

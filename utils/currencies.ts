@@ -164,7 +164,7 @@ export interface Currency {
 }
 
 /** The code stands in for a currency with no symbol of its own. */
-export function currencySymbol(code: string): string {
+function currencySymbol(code: string): string {
   return KNOWN[code]?.[1] ?? code;
 }
 
@@ -176,7 +176,7 @@ export const CURRENCIES: readonly Currency[] = Object.entries(KNOWN).map(([code,
 }));
 
 /** Puts the symbol before a formatted amount, after its minus. A symbol of letters gets a space that does not break. */
-export function withSymbol(amount: string, currency: string): string {
+function withSymbol(amount: string, currency: string): string {
   const symbol = currencySymbol(currency);
   const gap = /[A-Za-zčł]$/.test(symbol) ? '\u00a0' : '';
   return amount.replace(/^−?/, (minus) => minus + symbol + gap);

@@ -4,6 +4,7 @@ import { useCatalogSearch, type Catalog } from '@/hooks/core/useCatalogList';
 import { palette, space } from '@/styles/tokens';
 import { Button } from '../buttons/Button';
 import { Tappable } from '../buttons/Tappable';
+import { FigureText } from '../data/FigureText';
 import type { CardFace } from '../data/ListCard';
 import { PagedList } from '../data/PagedList';
 import { SearchBox } from '../form/SearchBox';
@@ -15,7 +16,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { Dialog } from './Dialog';
 
-interface PickSheetProps<Row> {
+export interface PickSheetProps<Row> {
   noun: string;
   catalog: Catalog<Row>;
   faceOf: (row: Row, currency: string) => CardFace;
@@ -64,9 +65,9 @@ export function PickSheet<Row extends { id: string }>({
         {picture}
         <View style={styles.grow}>
           <AppText variant="label">{title}</AppText>
-          <AppText variant="small" color={figure.problem ? palette.error : palette.secondary}>
+          <FigureText variant="small" color={figure.problem ? palette.error : palette.secondary}>
             {figure.text}
-          </AppText>
+          </FigureText>
         </View>
         <Icon
           name={checked ? 'check-circle' : 'radio-button-unchecked'}

@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormControls } from '@/hooks/core/useFormControls';
@@ -37,9 +36,8 @@ export function EditorLayout({
 
   // The keyboard's position is given in the window's terms, so it matters how much lies above this screen.
   const [height, setHeight] = useState(0);
-  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
-  const above = useSafeAreaFrame().height - height - tabBarHeight;
-  const homeBar = useSafeAreaInsets().bottom * (tabBarHeight ? 0 : 1);
+  const above = useSafeAreaFrame().height - height;
+  const homeBar = useSafeAreaInsets().bottom;
 
   return (
     <View style={styles.screen} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>

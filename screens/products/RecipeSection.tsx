@@ -1,7 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/buttons/Button';
-import { PickSheet } from '@/components/dialogs/PickSheet';
-import { FieldError } from '@/components/form/FieldError';
+import type { ReactElement } from 'react';
+import { AddLines } from '@/components/form/AddLines';
 import { Section } from '@/components/layout/Section';
 import { Hint } from '@/components/ui/AppText';
 import { useAccount } from '@/hooks/core/useAccount';
@@ -23,7 +21,6 @@ export function RecipeSection({
   currency,
 }: RecipeSectionProps): ReactElement {
   const { newId } = useAccount();
-  const [picking, setPicking] = useState(false);
   const edits = useLineEdits<'lines', RecipeLineDraft>('lines', change);
   const add = ({ id, packageUnit }: Pick<Material, 'id' | 'packageUnit'>): void =>
     edits.addLine({ id: newId(), materialId: id, qty: '', unit: usualRecipeUnit(packageUnit) });
@@ -49,18 +46,15 @@ export function RecipeSection({
           />
         ) : null,
       )}
-      {reading.linesError ? <FieldError message={reading.linesError} /> : null}
-      <Button title="Add recipe line" kind="dashed" icon="add" onPress={() => setPicking(true)} />
-      {picking ? (
-        <PickSheet
-          noun="material"
-          catalog={MATERIAL_CATALOG}
-          faceOf={materialFace}
-          onPick={(picked) => picked.forEach(add)}
-          onCreate={create}
-          onClose={() => setPicking(false)}
-        />
-      ) : null}
+      <AddLines
+        title="Add recipe line"
+        error={reading.linesError}
+        noun="material"
+        catalog={MATERIAL_CATALOG}
+        faceOf={materialFace}
+        onPick={(picked) => picked.forEach(add)}
+        onCreate={create}
+      />
     </Section>
   );
 }

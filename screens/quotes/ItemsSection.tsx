@@ -1,7 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/buttons/Button';
-import { PickSheet } from '@/components/dialogs/PickSheet';
-import { FieldError } from '@/components/form/FieldError';
+import type { ReactElement } from 'react';
+import { AddLines } from '@/components/form/AddLines';
 import { Section } from '@/components/layout/Section';
 import { useAccount } from '@/hooks/core/useAccount';
 import { useCreateAndPick } from '@/hooks/core/useCreateAndPick';
@@ -19,7 +17,6 @@ interface ItemsSectionProps {
 
 export function ItemsSection({ form: { change, reading, currency }, gap }: ItemsSectionProps): ReactElement {
   const { newId } = useAccount();
-  const [picking, setPicking] = useState(false);
   const edits = useLineEdits<'lines', QuoteLineDraft>('lines', change);
   const add = ({
     id,
@@ -37,25 +34,21 @@ export function ItemsSection({ form: { change, reading, currency }, gap }: Items
       override: null,
     });
   const create = useCreateAndPick('products', add);
-  const error = reading.linesError ?? gap;
 
   return (
     <Section title="Items">
       {reading.lines.map((line) => (
         <QuoteLineTile key={line.draft.id} reading={line} currency={currency} edits={edits} />
       ))}
-      <Button title="Add items" kind="dashed" icon="add" onPress={() => setPicking(true)} />
-      {error ? <FieldError message={error} /> : null}
-      {picking ? (
-        <PickSheet
-          noun="product"
-          catalog={PRODUCT_CATALOG}
-          faceOf={productFace}
-          onPick={(picked) => picked.forEach(add)}
-          onCreate={create}
-          onClose={() => setPicking(false)}
-        />
-      ) : null}
+      <AddLines
+        title="Add items"
+        error={reading.linesError ?? gap}
+        noun="product"
+        catalog={PRODUCT_CATALOG}
+        faceOf={productFace}
+        onPick={(picked) => picked.forEach(add)}
+        onCreate={create}
+      />
     </Section>
   );
 }
