@@ -1,4 +1,4 @@
-import type { PriceProblem } from '@/pricing/limits';
+import { AMOUNT_LIMIT_TEXT, type PriceProblem } from '@/pricing/limits';
 import { priceQuote, type PricedLine, type QuoteTerms, type QuoteTotals } from '@/pricing/quote';
 import type { QuoteFigures, QuoteInput, QuoteLineInput, QuoteStatus } from './quote';
 
@@ -64,6 +64,6 @@ export function gapsOf(quote: QuoteInput, currency: string): Gap[] {
 
 export const PROBLEM_TEXT: Record<PriceProblem, string> = {
   mismatch: "Unit doesn't match material.",
-  tooLarge: 'The amount is past the limit of 10 trillion.',
+  tooLarge: `The amount is past ${AMOUNT_LIMIT_TEXT}.`,
   missing: 'Something it is priced from is missing.',
 };

@@ -2,6 +2,7 @@ import type { Material } from './material';
 import type { Product } from './product';
 import type { BusinessProfile } from './profile';
 import type { Quote } from './quote';
+import type { RowBatches } from './rowBatches';
 
 export interface RecordsByTable {
   profiles: BusinessProfile;
@@ -51,18 +52,26 @@ export interface PullRequest {
   checkpoint?: string;
 }
 
-export interface PullReply extends SyncReply {
-  records: SyncRecord[];
+export interface PullPosition extends SyncReply {
   /** A time that the server issued. Null while the owner has no records. */
   cursor: string | null;
   /** How many records follow this page. */
   remaining: number;
 }
 
-/** The two calls that the backend and its stand-in share. */
+export interface PullReply extends PullPosition {
+  records: SyncRecord[];
+}
+
+/** The same page with `as=rows`, which is three fifths of the size and goes into a device's database as it is. */
+export interface RowsReply extends PullPosition {
+  rows: RowBatches;
+}
+
+/** The two calls that the app makes, to the backend or its stand-in. */
 export interface SyncApi {
   push(request: PushRequest): Promise<PushReply>;
-  pull(request: PullRequest): Promise<PullReply>;
+  pullRows(request: PullRequest): Promise<RowsReply>;
 }
 
 /** `GET /auth/config`. */

@@ -12,6 +12,9 @@ export const LIMITS = {
   validDays: 3650,
 } as const;
 
+/** `LIMITS.amount` as messages give it. */
+export const AMOUNT_LIMIT_TEXT = 'the limit of 10 trillion';
+
 const LARGEST_AMOUNT = BigInt(LIMITS.amount);
 
 export function isPastLimit(cents: bigint): boolean {

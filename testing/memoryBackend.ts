@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import type { PullReply, PullRequest, PushReply, PushRequest, SyncApi, SyncRecord } from '@/models/wire';
+import { storedRowOf, syncRecordOf, type StoredRow } from '@/models/rowBatches';
+import type { PullReply, PullRequest, PushReply, PushRequest, RowsReply, SyncApi, SyncRecord } from '@/models/wire';
 import { ReplyError } from '@/server/replyError';
 import {
   cursorOf,
   firstStamp,
   judgePush,
   pageOf,
+  pullReplyOf,
   readPull,
   readPush,
   restoredError,
@@ -13,9 +15,8 @@ import {
 } from '@/server/sync/protocol';
 import { BackendError } from '@/services/core/backendError';
 
-interface Stored extends HeldVersion {
+interface Stored extends HeldVersion, StoredRow {
   stamp: number;
-  json: string;
 }
 
 /** A backup: all that one owner has on the server. */
@@ -55,11 +56,15 @@ export class MemoryBackend implements SyncApi {
 
   push = (request: PushRequest): Promise<PushReply> => this.call(request, (body) => this.applyPush(body));
 
-  pull = (request: PullRequest): Promise<PullReply> => this.call(request, (query) => this.answerPull(query));
+  pull = (request: PullRequest): Promise<PullReply> =>
+    this.call(request, (query) => this.answerPull(query) as PullReply);
+
+  pullRows = (request: PullRequest): Promise<RowsReply> =>
+    this.call({ ...request, as: 'rows' }, (query) => this.answerPull(query) as RowsReply);
 
   /** What the server holds, for a test to look at. */
   records(): SyncRecord[] {
-    return [...this.state.records.values()].map(({ json }) => JSON.parse(json));
+    return [...this.state.records.values()].map(syncRecordOf);
   }
 
   snapshot(): Snapshot {
@@ -111,7 +116,7 @@ export class MemoryBackend implements SyncApi {
     const { records } = this.state;
     const { winners, supersededIds, accepted, refused } = judgePush(push, records);
     if (winners.length > 0) this.commit(winners);
-    const superseded = supersededIds.map((id) => JSON.parse(records.get(id)!.json));
+    const superseded = supersededIds.map((id) => syncRecordOf(records.get(id)!));
     return { accepted, superseded, refused, ...this.position() };
   }
 
@@ -119,26 +124,25 @@ export class MemoryBackend implements SyncApi {
     const { state } = this;
     const first = firstStamp(this.now(), state.lastStamp);
     winners.forEach((record, index) => {
-      const { id, table, updatedAt, editId } = record;
+      const { id, updatedAt, editId } = record;
       const closedAt = record.table === 'quotes' ? record.closedAt : null;
-      const json = JSON.stringify(record);
+      const row = storedRowOf(record);
       const stamp = (state.lastStamp = first + index);
       state.records.delete(id);
-      state.records.set(id, { table, updatedAt, editId, closedAt, json, stamp, bytes: Buffer.byteLength(json) });
+      state.records.set(id, { ...row, updatedAt, editId, closedAt, stamp, bytes: Buffer.byteLength(row.json) });
     });
     state.commits.push(randomUUID());
   }
 
-  private answerPull(query: unknown): PullReply {
-    const { since, checkpoint } = readPull(query);
-    this.refuseLostCommit(checkpoint);
-    const unseen = [...this.state.records.values()].filter(({ stamp }) => stamp > since);
+  private answerPull(query: unknown): PullReply | RowsReply {
+    const pull = readPull(query);
+    this.refuseLostCommit(pull.checkpoint);
+    const unseen = [...this.state.records.values()].filter(({ stamp }) => stamp > pull.since);
     const page = pageOf(unseen, this.options.pageRecords);
-    return {
-      records: page.map(({ json }) => JSON.parse(json)),
+    return pullReplyOf(pull, page, {
       cursor: cursorOf(page.at(-1)?.stamp ?? this.state.lastStamp),
       remaining: unseen.length - page.length,
       ...this.position(),
-    };
+    });
   }
 }

@@ -8,8 +8,8 @@ const firstSchema = (engine: Engine): string[] => [
     stored_bytes BIGINT NOT NULL)`,
 
   `CREATE TABLE records (owner_id TEXT NOT NULL, id TEXT NOT NULL, stamp BIGINT NOT NULL, bytes INTEGER NOT NULL,
-    table_name TEXT NOT NULL, updated_at TEXT NOT NULL, edit_id TEXT NOT NULL, closed_at TEXT, json TEXT NOT NULL,
-    PRIMARY KEY (owner_id, id))`,
+    table_name TEXT NOT NULL, updated_at TEXT NOT NULL, edit_id TEXT NOT NULL, closed_at TEXT,
+    media TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (owner_id, id))`,
   'CREATE INDEX records_by_stamp ON records (owner_id, stamp, bytes)',
 
   'CREATE TABLE commits (owner_id TEXT NOT NULL, checkpoint TEXT NOT NULL, PRIMARY KEY (owner_id, checkpoint))',

@@ -14,6 +14,8 @@ export interface Tables {
     updated_at: string;
     edit_id: string;
     closed_at: string | null;
+    /** These two are a `StoredRow`'s. */
+    media: string;
     json: string;
   };
   commits: { owner_id: string; checkpoint: string };

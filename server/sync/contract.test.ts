@@ -5,11 +5,12 @@ import { WIRE_LIMITS, type SyncApi } from '@/models/wire';
 import { MemoryBackend } from '@/testing/memoryBackend';
 import { SERVER_LIMITS } from '../limits';
 import { ENGINES, needing } from '../testing/databases';
+import type { HttpClient } from '../testing/httpClient';
 import { byId, closed, edited, line, material, product, profile, quote, Replica, times } from '../testing/records';
 import { startApp } from '../testing/testApp';
 
 interface Subject {
-  api: SyncApi;
+  api: Pick<HttpClient, 'push' | 'pull' | 'pullRows'>;
   owner: string;
   clock: { ahead: number };
 }
@@ -34,6 +35,7 @@ function contract(open: (t: TestContext) => Promise<Subject>) {
     const reply = await api.push({ records });
     assert.deepEqual([reply.accepted, reply.refused, reply.superseded], [records.map(({ id }) => id), [], []]);
     assert.deepEqual((await api.pull({})).records, records);
+    assert.deepEqual(await everything(api), byId(records));
   });
 
   holds('a pull returns only what changed after its cursor, tombstones included', async ({ api, owner }) => {
@@ -130,15 +132,15 @@ function contract(open: (t: TestContext) => Promise<Subject>) {
   holds('pages end by size too', async ({ api, owner }) => {
     const records = times(300, () => material(owner, { notes: 'x'.repeat(10_000) }));
     await api.push({ records });
-    const page = await api.pull({});
+    const page = await api.pullRows({});
     assert(page.remaining > 0 && JSON.stringify(page).length < SERVER_LIMITS.pageBytes * 1.01);
     assert.deepEqual(await everything(api), byId(records));
   });
 
   holds('losers that would make a huge reply are answered over several pushes', async ({ api, owner }) => {
-    let pending = times(30, () => quote(owner));
+    let pending = times(45, () => quote(owner));
     const winners = pending.map((loser) => edited(loser, { lines: times(1000, () => line()) }));
-    for (const records of [winners.slice(0, 15), winners.slice(15)]) await api.push({ records });
+    for (const from of [0, 15, 30]) await api.push({ records: winners.slice(from, from + 15) });
     const told = [];
     for (let round = 0; round < 2; round++) {
       assert(pending.length > 0);

@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { outranks, type Version } from '@/models/record';
-import { WIRE_LIMITS, type PushReply, type SyncRecord, type TableName } from '@/models/wire';
+import { batchesOf, syncRecordOf, type StoredRow } from '@/models/rowBatches';
+import {
+  WIRE_LIMITS,
+  type PullPosition,
+  type PullReply,
+  type PushReply,
+  type RowsReply,
+  type SyncRecord,
+  type TableName,
+} from '@/models/wire';
 import { ReplyError } from '../replyError';
 import { firstFault, readInput } from '../input';
 import { SERVER_LIMITS } from '../limits';
@@ -13,7 +22,11 @@ const checkpoint = z
   .regex(/^[\w-]{1,64}$/)
   .nullish();
 const pushRequest = z.object({ records: z.array(z.unknown()), checkpoint });
-const pullRequest = z.object({ since: z.iso.datetime({ offset: true }).optional(), checkpoint });
+const pullRequest = z.object({
+  since: z.iso.datetime({ offset: true }).optional(),
+  checkpoint,
+  as: z.literal('rows').optional(),
+});
 const named = z.object({ id: z.string().max(64) });
 
 export interface Push {
@@ -48,11 +61,20 @@ export interface Pull {
   checkpoint: string | null;
   /** In milliseconds, and 0 on the first pull. */
   since: number;
+  asRows: boolean;
 }
 
 export function readPull(query: unknown): Pull {
   const request = readInput(pullRequest, query);
-  return { checkpoint: request.checkpoint ?? null, since: request.since ? Date.parse(request.since) : 0 };
+  return {
+    checkpoint: request.checkpoint ?? null,
+    since: request.since ? Date.parse(request.since) : 0,
+    asRows: request.as === 'rows',
+  };
+}
+
+export function pullReplyOf({ asRows }: Pull, page: StoredRow[], position: PullPosition): PullReply | RowsReply {
+  return asRows ? { ...position, rows: batchesOf(page) } : { ...position, records: page.map(syncRecordOf) };
 }
 
 export interface HeldVersion extends Version {

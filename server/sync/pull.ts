@@ -1,14 +1,14 @@
-import type { PullReply } from '@/models/wire';
+import type { StoredRow } from '@/models/rowBatches';
+import type { PullReply, RowsReply } from '@/models/wire';
 import type { Backend } from '../backend';
 import type { Owner } from '../database/owners';
 import type { Store } from '../database/tables';
 import { SERVER_LIMITS } from '../limits';
 import { refuseLostCommit } from './commits';
-import { cursorOf, pageOf, type Pull } from './protocol';
-import { replyText } from './replyText';
+import { cursorOf, pageOf, pullReplyOf, type Pull } from './protocol';
 
 interface Page {
-  rows: { json: string }[];
+  rows: StoredRow[];
   end: number;
   remaining: number;
 }
@@ -27,7 +27,7 @@ async function readPage(store: Store, owner: Owner, since: number): Promise<Page
     .limit(SERVER_LIMITS.pageRecords)
     .execute();
   const end = pageOf(sizes).at(-1)?.stamp ?? owner.last_stamp;
-  const rows = await unseen.select('json').where('stamp', '<=', end).execute();
+  const rows = await unseen.select(['table_name as table', 'json', 'media']).where('stamp', '<=', end).execute();
   const { remaining } = await owned
     .select(({ fn }) => fn.countAll<number>().as('remaining'))
     .where('stamp', '>', end)
@@ -35,11 +35,11 @@ async function readPage(store: Store, owner: Owner, since: number): Promise<Page
   return { rows, end, remaining };
 }
 
-export async function answerPull({ store, now }: Backend, ownerId: string, pull: Pull): Promise<string> {
+export async function answerPull({ store, now }: Backend, ownerId: string, pull: Pull): Promise<PullReply | RowsReply> {
   const owner = await store.selectFrom('owners').selectAll().where('id', '=', ownerId).executeTakeFirstOrThrow();
   await refuseLostCommit(store, owner, pull.checkpoint);
   const { rows, end, remaining } = await readPage(store, owner, pull.since);
-  return replyText<PullReply, 'records'>('records', rows, {
+  return pullReplyOf(pull, rows, {
     cursor: cursorOf(end),
     remaining,
     checkpoint: owner.checkpoint,

@@ -1,10 +1,10 @@
+import { storedRowOf, syncRecordOf } from '@/models/rowBatches';
 import type { PushReply, SyncRecord } from '@/models/wire';
 import type { Backend } from '../backend';
 import { logCommit, withOwnerLock, type Owner } from '../database/owners';
 import type { Store, Tables } from '../database/tables';
 import { refuseLostCommit } from './commits';
 import { firstStamp, judgePush, type HeldVersion, type Push } from './protocol';
-import { replyText } from './replyText';
 
 async function readHeld(trx: Store, ownerId: string, records: SyncRecord[]): Promise<Map<string, HeldVersion>> {
   if (records.length === 0) return new Map();
@@ -28,13 +28,14 @@ async function readHeld(trx: Store, ownerId: string, records: SyncRecord[]): Pro
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-async function readJson(trx: Store, ownerId: string, ids: string[]): Promise<{ json: string }[]> {
+async function readRecords(trx: Store, ownerId: string, ids: string[]): Promise<SyncRecord[]> {
   if (ids.length === 0) return [];
-  return trx.selectFrom('records').select('json').where('owner_id', '=', ownerId).where('id', 'in', ids).execute();
+  const rows = trx.selectFrom('records').select(['table_name as table', 'json', 'media']);
+  return (await rows.where('owner_id', '=', ownerId).where('id', 'in', ids).execute()).map(syncRecordOf);
 }
 
 function rowOf(ownerId: string, record: SyncRecord, stamp: number): Tables['records'] {
-  const json = JSON.stringify(record);
+  const { json, media } = storedRowOf(record);
   return {
     owner_id: ownerId,
     id: record.id,
@@ -44,6 +45,7 @@ function rowOf(ownerId: string, record: SyncRecord, stamp: number): Tables['reco
     updated_at: record.updatedAt,
     edit_id: record.editId,
     closed_at: record.table === 'quotes' ? record.closedAt : null,
+    media,
     json,
   };
 }
@@ -68,6 +70,7 @@ async function commit(
         updated_at: ref('excluded.updated_at'),
         edit_id: ref('excluded.edit_id'),
         closed_at: ref('excluded.closed_at'),
+        media: ref('excluded.media'),
         json: ref('excluded.json'),
       })),
     )
@@ -77,17 +80,13 @@ async function commit(
 }
 
 /** Stamps are issued under the owner's lock, so they become visible in order and no pull can pass one by. */
-export function applyPush(backend: Backend, ownerId: string, push: Push): Promise<string> {
+export function applyPush(backend: Backend, ownerId: string, push: Push): Promise<PushReply> {
   return withOwnerLock(backend.store, ownerId, async (trx, owner) => {
     await refuseLostCommit(trx, owner, push.checkpoint);
     const held = await readHeld(trx, ownerId, push.records);
     const { winners, supersededIds, accepted, refused } = judgePush(push, held);
     const checkpoint = winners.length > 0 ? await commit(backend, trx, owner, winners, held) : owner.checkpoint;
-    return replyText<PushReply, 'superseded'>('superseded', await readJson(trx, ownerId, supersededIds), {
-      accepted,
-      refused,
-      checkpoint,
-      serverTime: new Date(backend.now()).toISOString(),
-    });
+    const superseded = await readRecords(trx, ownerId, supersededIds);
+    return { accepted, superseded, refused, checkpoint, serverTime: new Date(backend.now()).toISOString() };
   });
 }

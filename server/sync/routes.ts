@@ -6,13 +6,8 @@ import { answerPull } from './pull';
 import { applyPush } from './push';
 
 export function addSyncRoutes(app: FastifyInstance, backend: Backend): void {
-  app.post('/sync/push', { bodyLimit: WIRE_LIMITS.pushBytes }, async ({ ownerId, body }, reply) => {
-    const text = await applyPush(backend, ownerId, readPush(ownerId, body));
-    return reply.type('application/json').send(text);
-  });
-
-  app.get('/sync/pull', async ({ ownerId, query }, reply) => {
-    const text = await answerPull(backend, ownerId, readPull(query));
-    return reply.type('application/json').send(text);
-  });
+  app.post('/sync/push', { bodyLimit: WIRE_LIMITS.pushBytes }, async ({ ownerId, body }) =>
+    applyPush(backend, ownerId, readPush(ownerId, body)),
+  );
+  app.get('/sync/pull', async ({ ownerId, query }) => answerPull(backend, ownerId, readPull(query)));
 }

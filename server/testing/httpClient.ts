@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ErrorReply, MediaReply, SessionReply, SyncApi } from '../../models/wire';
+import type { ErrorReply, MediaReply, PullReply, PullRequest, SessionReply, SyncApi } from '../../models/wire';
 import { BackendError } from '../../services/core/backendError';
 import { sha256 } from '../auth/hashing';
 
@@ -29,18 +29,21 @@ export async function signIn(url: string, account?: string): Promise<SessionRepl
 }
 
 export interface HttpClient extends SyncApi {
+  pull(request: PullRequest): Promise<PullReply>;
   upload(id: string, content: Uint8Array): Promise<MediaReply>;
   download(id: string): Promise<Response>;
 }
 
 export function clientFor(url: string, { sessionToken }: Pick<SessionReply, 'sessionToken'>): HttpClient {
   const headers = { authorization: `Bearer ${sessionToken}` };
+  const pull = <Reply>(request: object): Promise<Reply> => {
+    const query = new URLSearchParams(Object.entries(request).filter(([, value]) => value != null));
+    return replyOf(fetch(`${url}/sync/pull?${query}`, { headers }));
+  };
   return {
     push: (request) => postJson(`${url}/sync/push`, request, headers),
-    pull(request) {
-      const query = new URLSearchParams(Object.entries(request).filter(([, value]) => value != null));
-      return replyOf(fetch(`${url}/sync/pull?${query}`, { headers }));
-    },
+    pull,
+    pullRows: (request) => pull({ ...request, as: 'rows' }),
     upload(id, content) {
       const body = new FormData();
       body.append('file', new Blob([new Uint8Array(content)], { type: 'image/jpeg' }), 'photo.jpg');

@@ -1,7 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DEFAULT_PROFILE, headerOf } from '../../models/profile';
 import { editTime } from '../../models/record';
-import type { PullRequest, SyncApi, SyncRecord, TableName } from '../../models/wire';
+import { recordsIn } from '../../models/rowBatches';
+import { TABLE_NAMES, type PullRequest, type SyncApi, type SyncRecord, type TableName } from '../../models/wire';
 
 type Of<Name extends TableName> = Extract<SyncRecord, { table: Name }>;
 
@@ -117,8 +118,11 @@ export class Replica {
 
   async catchUp(api: SyncApi): Promise<this> {
     for (;;) {
-      const { records, cursor, checkpoint, remaining } = await api.pull(this.position);
-      for (const record of records) this.records.set(record.id, record);
+      const { rows, cursor, checkpoint, remaining } = await api.pullRows(this.position);
+      for (const table of TABLE_NAMES) {
+        const batch = rows[table];
+        for (const record of batch ? recordsIn(table, batch) : []) this.records.set(record.id, record);
+      }
       this.position = { since: cursor ?? undefined, checkpoint: checkpoint ?? undefined };
       if (remaining === 0) return this;
     }

@@ -23,8 +23,8 @@ async function staleClient() {
 
 test('calls that get a 401 together share one refresh, and are sent again', async () => {
   const { session, calls, keep, api } = await staleClient();
-  await Promise.all([api.pull({}), api.pull({}), api.push({ records: [] })]);
-  await api.pull({});
+  await Promise.all([api.pullRows({}), api.pullRows({}), api.push({ records: [] })]);
+  await api.pullRows({});
   expect(calls.filter((url) => url === '/auth/refresh')).toHaveLength(1);
   expect(keep).toHaveBeenCalledTimes(1);
   expect(keep.mock.calls[0][0].refreshToken).not.toBe(session.refreshToken);
@@ -33,7 +33,7 @@ test('calls that get a 401 together share one refresh, and are sent again', asyn
 test('a refused refresh ends the session', async () => {
   const { session, calls, api } = await staleClient();
   await postJson(`${server.url}/auth/sign-out`, { refreshToken: session.refreshToken });
-  await expect(api.pull({})).rejects.toBeInstanceOf(SessionExpired);
+  await expect(api.pullRows({})).rejects.toBeInstanceOf(SessionExpired);
   expect(calls).toEqual(['/sync/pull', '/auth/refresh']);
 });
 
@@ -43,10 +43,10 @@ test('a refresh that cannot reach the server does not', async () => {
     if (request.url === '/auth/refresh') await server.stop();
     return request;
   });
-  await expect(api.pull({})).rejects.toMatchObject({ status: null, isPassing: true });
+  await expect(api.pullRows({})).rejects.toMatchObject({ status: null, isPassing: true });
   http.interceptors.request.eject(outage);
   await server.restart();
-  expect(await api.pull({})).toMatchObject({ records: [] });
+  expect(await api.pullRows({})).toMatchObject({ rows: {}, cursor: null });
 });
 
 test('a slow server times out, gets longer on each try, and can be given up on at once', async () => {
@@ -57,7 +57,7 @@ test('a slow server times out, gets longer on each try, and can be given up on a
   const outcomes: unknown[] = [];
   for (let tries = 0; tries < 8 && outcomes.at(-1) !== 'answered'; tries++) {
     outcomes.push(
-      await api.pull({}).then(
+      await api.pullRows({}).then(
         () => 'answered',
         ({ isPassing }) => isPassing && 'offline',
       ),
@@ -65,7 +65,7 @@ test('a slow server times out, gets longer on each try, and can be given up on a
   }
   expect([outcomes[0], outcomes.at(-1)]).toEqual(['offline', 'answered']);
 
-  const abandoned = api.pull({});
+  const abandoned = api.pullRows({});
   api.abort();
   await expect(abandoned).rejects.toMatchObject({ status: null });
   slow.closeAllConnections();

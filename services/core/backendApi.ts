@@ -78,7 +78,7 @@ export function createBackendApi(
   const [push, pull, upload, download] = [patientCall(), patientCall(), patientCall(), patientCall()];
   return {
     push: (data) => push({ method: 'POST', url: '/sync/push', data }),
-    pull: (params) => pull({ url: '/sync/pull', params }),
+    pullRows: (params) => pull({ url: '/sync/pull', params: { ...params, as: 'rows' } }),
     upload: (id, data) => upload({ method: 'POST', url: '/media', params: { id }, data }),
     download: async (id) =>
       new Uint8Array(await download<ArrayBuffer>({ url: `/media/${id}`, responseType: 'arraybuffer' })),

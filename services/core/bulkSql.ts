@@ -49,33 +49,23 @@ function givenCell(index: number): string {
   return `given.cells ->> '$[${index}]'`;
 }
 
-export async function replaceRows(
-  sql: Transaction,
-  table: string,
-  columns: readonly string[],
-  rows: Cell[][],
-): Promise<void> {
-  if (rows.length === 0) return;
-  const cells = columns.map((_, index) => givenCell(index));
-  await sql.run(
-    `INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) SELECT ${cells.join(', ')} FROM ${GIVEN_ROWS}`,
-    JSON.stringify(rows),
-  );
+/** A SELECT of the rows in the JSON text that is bound to it. */
+export function givenRows(width: number): string {
+  return `SELECT ${Array.from({ length: width }, (_, index) => givenCell(index)).join(', ')} FROM ${GIVEN_ROWS}`;
 }
 
 /** Each row holds its key, then its new values. */
 export async function updateRows(
   sql: Transaction,
   table: string,
-  key: readonly string[],
+  key: string,
   columns: readonly string[],
   rows: Cell[][],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const equalities = [...key, ...columns].map((column, index) => `${column} = ${givenCell(index)}`);
-  const matches = equalities.slice(0, key.length).map((equality) => `${table}.${equality}`);
+  const changes = columns.map((column, index) => `${column} = ${givenCell(index + 1)}`);
   await sql.run(
-    `UPDATE ${table} SET ${equalities.slice(key.length).join(', ')} FROM ${GIVEN_ROWS} WHERE ${matches.join(' AND ')}`,
+    `UPDATE ${table} SET ${changes.join(', ')} FROM ${GIVEN_ROWS} WHERE ${table}.${key} = ${givenCell(0)}`,
     JSON.stringify(rows),
   );
 }

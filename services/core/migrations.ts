@@ -19,29 +19,35 @@ const FIRST_SCHEMA = [
   `CREATE TABLE products (${STAMPS},
     name TEXT NOT NULL, kind TEXT NOT NULL, description TEXT, photoPath TEXT, overheadFixed INTEGER NOT NULL,
     overheadPct TEXT NOT NULL, marginPct TEXT NOT NULL, lastPrice TEXT,
-    materialsCost TEXT, totalCost TEXT, sellPrice INTEGER, problem TEXT, searchKey TEXT NOT NULL) STRICT`,
+    materialsCost TEXT, totalCost TEXT, sellPrice INTEGER, problem TEXT, searchKey TEXT NOT NULL,
+    lines TEXT NOT NULL) STRICT`,
   'CREATE INDEX products_listed ON products (searchKey, id) WHERE deleted = 0',
 
-  // On both kinds of line, `live` is 0 once the parent is deleted or closed, which keeps history out of the index.
-  `CREATE TABLE recipe_lines (productId TEXT NOT NULL, position INTEGER NOT NULL, live INTEGER NOT NULL,
-    id TEXT NOT NULL, materialId TEXT NOT NULL, qty TEXT NOT NULL, unit TEXT NOT NULL,
-    PRIMARY KEY (productId, position)) STRICT, WITHOUT ROWID`,
-  'CREATE INDEX recipe_lines_live ON recipe_lines (materialId) WHERE live = 1',
+  // Lines are JSON in their parent's row, and a view shows them as a table, with the parent's `rowid`. They are `live`
+  // until the parent is deleted or closed, and only those are in the index of uses, which keeps history out of it.
+  `CREATE VIEW recipe_lines (rowid, productId, live, id, materialId, qty, unit) AS
+    SELECT products.rowid, products.id, deleted = 0, value ->> 0, value ->> 1, value ->> 2, value ->> 3
+    FROM products, json_each(lines)`,
+  `CREATE TABLE material_uses (materialId TEXT NOT NULL, productId TEXT NOT NULL,
+    PRIMARY KEY (materialId, productId)) STRICT, WITHOUT ROWID`,
 
   `CREATE TABLE quotes (${STAMPS},
     number INTEGER NOT NULL, customerName TEXT NOT NULL, customerContact TEXT, date TEXT NOT NULL,
     validDays INTEGER NOT NULL, notes TEXT, status TEXT NOT NULL, closed INTEGER NOT NULL, closedAt TEXT,
     discountType TEXT NOT NULL, discountValue TEXT NOT NULL, vatEnabled INTEGER NOT NULL, vatRate TEXT NOT NULL,
     currency TEXT NOT NULL, subtotal INTEGER, discount INTEGER, vat INTEGER, total INTEGER,
-    business TEXT, cost INTEGER, problem TEXT, searchKey TEXT NOT NULL) STRICT`,
+    business TEXT, cost INTEGER, problem TEXT, searchKey TEXT NOT NULL,
+    lines TEXT NOT NULL) STRICT`,
   'CREATE INDEX quotes_listed ON quotes (number, closed, status, searchKey, deleted)',
   'CREATE INDEX quotes_by_date ON quotes (date)',
 
-  `CREATE TABLE quote_lines (quoteId TEXT NOT NULL, position INTEGER NOT NULL, live INTEGER NOT NULL,
-    id TEXT NOT NULL, productId TEXT, nameSnapshot TEXT NOT NULL, photoSnapshot TEXT, qty TEXT NOT NULL,
-    unitPrice INTEGER, priceOverridden INTEGER NOT NULL, lineTotal INTEGER,
-    PRIMARY KEY (quoteId, position)) STRICT, WITHOUT ROWID`,
-  'CREATE INDEX quote_lines_live ON quote_lines (productId) WHERE live = 1',
+  `CREATE VIEW quote_lines (rowid, quoteId, live,
+      id, productId, nameSnapshot, photoSnapshot, qty, unitPrice, priceOverridden, lineTotal) AS
+    SELECT quotes.rowid, quotes.id, deleted = 0 AND closed = 0,
+      value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
+    FROM quotes, json_each(lines)`,
+  `CREATE TABLE product_uses (productId TEXT NOT NULL, quoteId TEXT NOT NULL,
+    PRIMARY KEY (productId, quoteId)) STRICT, WITHOUT ROWID`,
 
   // `resend` marks a record that is pending only because the server was restored, and holds no edit made here.
   `CREATE TABLE sync_state (recordId TEXT PRIMARY KEY, tableName TEXT NOT NULL, pending INTEGER NOT NULL,

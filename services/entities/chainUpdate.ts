@@ -1,4 +1,4 @@
-import type { PriceProblem } from '@/pricing/limits';
+import { AMOUNT_LIMIT_TEXT, type PriceProblem } from '@/pricing/limits';
 import { counted, namesText } from '@/utils/wording';
 import { Refusal } from '@/utils/refusal';
 import { idList, IN_LIST, selectObjects } from '../core/bulkSql';
@@ -42,18 +42,12 @@ export async function runChainUpdate(sql: Transaction, changed: Changed): Promis
 
   const productIds = changed.currency
     ? await reached(sql, products, 'id', 'products WHERE deleted = 0')
-    : await reached(
-        sql,
-        products,
-        'productId',
-        `recipe_lines WHERE live = 1 AND materialId ${IN_LIST}`,
-        idList(materials),
-      );
+    : await reached(sql, products, 'productId', `material_uses WHERE materialId ${IN_LIST}`, idList(materials));
   const repriced = await repriceProducts(sql, productIds, currency);
 
   const quoteIds = changed.currency
     ? await reached(sql, [], 'id', 'quotes WHERE closed = 0')
-    : await reached(sql, quotes, 'quoteId', `quote_lines WHERE live = 1 AND productId ${IN_LIST}`, idList(productIds));
+    : await reached(sql, quotes, 'quoteId', `product_uses WHERE productId ${IN_LIST}`, idList(productIds));
   const { following, oversized } = await repriceQuotes(sql, quoteIds, productIds, currency);
 
   return { products: repriced.count, quotes: following, brokenProducts: repriced.broken, oversizedQuotes: oversized };
@@ -73,7 +67,7 @@ export async function runCheckedChainUpdate(sql: Transaction, changed: Changed):
     );
   }
   const oversized = [...namesWith('tooLarge'), ...report.oversizedQuotes.map((number) => `quote #${number}`)];
-  if (oversized.length > 0) throw new Refusal(`This would put ${namesText(oversized)} past the limit of 10 trillion.`);
+  if (oversized.length > 0) throw new Refusal(`This would put ${namesText(oversized)} past ${AMOUNT_LIMIT_TEXT}.`);
   return report;
 }
 

@@ -59,7 +59,7 @@ async function readTopItems(sql: Reader, month: string): Promise<QuotedItem[]> {
     sql,
     jsonObject(['name'], { quantities: 'json(quantities)' }),
     `(SELECT nameSnapshot AS name, json_group_array(qty) AS quantities
-      FROM quotes JOIN quote_lines ON quoteId = quotes.id WHERE ${IN_MONTH} GROUP BY name ORDER BY name)`,
+      FROM quote_lines WHERE rowid IN (SELECT rowid FROM quotes WHERE ${IN_MONTH}) GROUP BY name ORDER BY name)`,
     month,
     month,
   );

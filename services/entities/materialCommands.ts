@@ -1,6 +1,6 @@
 import type { Material, MaterialInput } from '@/models/material';
+import { nameKey, searchKey } from '@/models/textKeys';
 import { Refusal } from '@/utils/refusal';
-import { nameKey, searchKey } from '@/utils/textKeys';
 import { namesText } from '@/utils/wording';
 import type { Account } from '../core/account';
 import type { Reader } from '../core/database';

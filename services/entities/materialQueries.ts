@@ -1,5 +1,5 @@
 import type { Material } from '@/models/material';
-import { searchKey } from '@/utils/textKeys';
+import { searchKey } from '@/models/textKeys';
 import { countRows, jsonBoolean, jsonObject, selectObjects } from '../core/bulkSql';
 import type { Reader } from '../core/database';
 
@@ -24,7 +24,7 @@ const ROW = jsonObject(['id', 'name', 'purchasePrice', 'packageQty', 'packageUni
 });
 
 const MATCHES = `materials WHERE instr(searchKey, ?) > 0
-  AND (deleted = 0 OR EXISTS (SELECT 1 FROM recipe_lines WHERE live = 1 AND materialId = materials.id))`;
+  AND (deleted = 0 OR EXISTS (SELECT 1 FROM material_uses WHERE materialId = materials.id))`;
 
 /** The first `limit` matches by name, with deleted materials that a recipe still uses. */
 export function listMaterials(sql: Reader, search: string, limit: number): Promise<MaterialRow[]> {
@@ -43,6 +43,6 @@ export function countMaterials(sql: Reader, search: string): Promise<number> {
 
 export function namesOfProductsUsing(sql: Reader, materialId: string): Promise<string[]> {
   const users = `SELECT name FROM products
-    WHERE id IN (SELECT productId FROM recipe_lines WHERE live = 1 AND materialId = ?) ORDER BY searchKey`;
+    WHERE id IN (SELECT productId FROM material_uses WHERE materialId = ?) ORDER BY searchKey`;
   return selectObjects(sql, 'name', `(${users})`, materialId);
 }

@@ -1,8 +1,8 @@
 import type { ProductKind } from '@/models/product';
 import type { QuotedProduct } from '@/models/quoteRules';
+import { searchKey } from '@/models/textKeys';
 import { exact, type ExactText } from '@/pricing/exactText';
 import type { Fraction } from '@/pricing/fraction';
-import { searchKey } from '@/utils/textKeys';
 import { countRows, jsonObject, selectObjects } from '../core/bulkSql';
 import type { Reader } from '../core/database';
 import { byId } from '../core/records';

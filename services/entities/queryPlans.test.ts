@@ -27,17 +27,21 @@ async function planOf(work: (account: Account) => Promise<unknown>): Promise<str
   return steps;
 }
 
-const GROWING_TABLE = /^SCAN (materials|products|recipe_lines|quotes|quote_lines|sync_state|twin)\b/;
+const GROWING_TABLE = /^SCAN (materials|products|material_uses|quotes|product_uses|sync_state|twin)\b/;
 const scansIn = (plan: string[]) => plan.filter((step) => GROWING_TABLE.test(step) && !/_pending/.test(step));
 
 test.each<[string, string, (account: Account) => Promise<unknown>]>([
-  ['a price change', 'quote_lines_live', (on) => saveMaterial(on, 'flour', { ...FLOUR, purchasePrice: 1 })],
+  [
+    'a price change',
+    'product_uses USING PRIMARY KEY',
+    (on) => saveMaterial(on, 'flour', { ...FLOUR, purchasePrice: 1 }),
+  ],
   ['the name check', 'materials_listed', (on) => saveMaterial(on, 'rye', { ...FLOUR, name: 'Rye' })],
-  ['the delete guard', 'recipe_lines_live', (on) => deleteMaterial(on, 'flour').catch(() => undefined)],
-  ['saving a product', 'quote_lines_live', (on) => saveProduct(on, 'bread', BREAD)],
-  ['deleting a product', 'quote_lines_live', (on) => deleteProduct(on, 'bread')],
-  ['saving a quote', 'PRIMARY KEY', (on) => saveQuote(on, 'open', TWO_BREADS)],
-  ['closing a quote', 'PRIMARY KEY', (on) => closeQuote(on, 'open', 75000)],
+  ['the delete guard', 'material_uses USING PRIMARY KEY', (on) => deleteMaterial(on, 'flour').catch(() => undefined)],
+  ['saving a product', 'product_uses USING PRIMARY KEY', (on) => saveProduct(on, 'bread', BREAD)],
+  ['deleting a product', 'product_uses USING PRIMARY KEY', (on) => deleteProduct(on, 'bread')],
+  ['saving a quote', 'product_uses USING PRIMARY KEY', (on) => saveQuote(on, 'open', TWO_BREADS)],
+  ['closing a quote', 'product_uses USING PRIMARY KEY', (on) => closeQuote(on, 'open', 75000)],
   ['the number check', 'quotes_listed', (on) => on.db.read((sql) => sharesNumber(sql, 'open'))],
   ['the dashboard', 'quotes_by_date', (on) => on.db.read((sql) => readMonthFigures(sql, '2027-01'))],
   ['the sync status', 'sync_state_pending', (on) => on.db.read(readUnsynced)],

@@ -1,6 +1,6 @@
 import type { Quote, QuoteStatus } from '@/models/quote';
+import { searchKey } from '@/models/textKeys';
 import type { PriceProblem } from '@/pricing/limits';
-import { searchKey } from '@/utils/textKeys';
 import { countRows, jsonBoolean, jsonObject, selectObjects } from '../core/bulkSql';
 import type { Reader } from '../core/database';
 

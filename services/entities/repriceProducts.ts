@@ -1,15 +1,16 @@
-import type { LastPrice, RecipeLine } from '@/models/product';
+import type { RecipeLineCells } from '@/models/packedLines';
+import type { LastPrice } from '@/models/product';
 import type { QuotedProduct } from '@/models/quoteRules';
-import { truncatedText } from '@/pricing/exactText';
+import { exact, truncatedText } from '@/pricing/exactText';
 import type { PriceProblem } from '@/pricing/limits';
 import { priceProduct, type Markups, type ProductPrice } from '@/pricing/product';
 import type { PricedMaterial } from '@/pricing/unitPrice';
-import { idList, IN_LIST, jsonBoolean, jsonObject, selectObjects, updateRows } from '../core/bulkSql';
+import { idList, IN_LIST, jsonBoolean, jsonObject, selectObjects, updateRows, type Cell } from '../core/bulkSql';
 import type { Reader, Transaction } from '../core/database';
-import { byId, linesExpression } from '../core/records';
+import { byId } from '../core/records';
 
 export interface Recipe extends Markups, QuotedProduct {
-  lines: RecipeLine[];
+  lines: RecipeLineCells[];
   deleted: boolean;
   lastPrice: LastPrice | null;
 }
@@ -17,7 +18,7 @@ export interface Recipe extends Markups, QuotedProduct {
 export const QUOTED_COLUMNS = ['id', 'name', 'photoPath', 'sellPrice', 'problem'];
 
 const RECIPE = jsonObject([...QUOTED_COLUMNS, 'overheadFixed', 'overheadPct', 'marginPct'], {
-  ...linesExpression('products'),
+  lines: 'json(lines)',
   deleted: jsonBoolean('deleted'),
   lastPrice: 'json(lastPrice)',
 });
@@ -32,7 +33,7 @@ export async function priceRecipes(
   currency: string,
 ): Promise<{ recipe: Recipe; price: ProductPrice }[]> {
   const recipes = await selectObjects<Recipe>(sql, RECIPE, `products WHERE id ${IN_LIST}`, idList(productIds));
-  const materialIds = new Set(recipes.flatMap(({ lines }) => lines.map((line) => line.materialId)));
+  const materialIds = new Set(recipes.flatMap(({ lines }) => lines.map(([, materialId]) => materialId)));
   const materials = byId(
     await selectObjects<PricedMaterial & { id: string }>(
       sql,
@@ -42,7 +43,7 @@ export async function priceRecipes(
     ),
   );
   return recipes.map((recipe) => {
-    const ingredients = recipe.lines.map(({ materialId, qty, unit }) => ({
+    const ingredients = recipe.lines.map(([, materialId, qty, unit]) => ({
       material: materials.get(materialId),
       qty,
       unit,
@@ -51,21 +52,29 @@ export async function priceRecipes(
   });
 }
 
+const PRICE_COLUMNS = ['materialsCost', 'totalCost', 'sellPrice', 'problem'];
+
+/** A deleted product stands at its last price, whatever its materials cost now. */
+function priceCells({ deleted, lastPrice }: Recipe, price: ProductPrice): Cell[] {
+  if (lastPrice) return [null, truncatedText(exact(lastPrice.totalCost)), lastPrice.sellPrice, null];
+  if (deleted) return [null, null, null, 'missing'];
+  if (price.problem) return [null, null, null, price.problem];
+  return [truncatedText(price.materialsCost), truncatedText(price.totalCost), price.sellPrice, null];
+}
+
+/** The count and the list leave out deleted products. */
 export async function repriceProducts(
   sql: Transaction,
   productIds: ReadonlySet<string>,
   currency: string,
 ): Promise<{ count: number; broken: { name: string; problem: PriceProblem }[] }> {
   if (productIds.size === 0) return { count: 0, broken: [] };
-  const priced = (await priceRecipes(sql, productIds, currency)).filter(({ recipe }) => !recipe.deleted);
-  const rows = priced.map(({ recipe, price }) =>
-    price.problem
-      ? [recipe.id, null, null, null, price.problem]
-      : [recipe.id, truncatedText(price.materialsCost), truncatedText(price.totalCost), price.sellPrice, null],
-  );
-  await updateRows(sql, 'products', ['id'], ['materialsCost', 'totalCost', 'sellPrice', 'problem'], rows);
-  const broken = priced.flatMap(({ recipe, price: { problem } }) =>
+  const priced = await priceRecipes(sql, productIds, currency);
+  const rows = priced.map(({ recipe, price }) => [recipe.id, ...priceCells(recipe, price)]);
+  await updateRows(sql, 'products', 'id', PRICE_COLUMNS, rows);
+  const live = priced.filter(({ recipe }) => !recipe.deleted);
+  const broken = live.flatMap(({ recipe, price: { problem } }) =>
     problem && !recipe.problem ? [{ name: recipe.name, problem }] : [],
   );
-  return { count: priced.length, broken };
+  return { count: live.length, broken };
 }

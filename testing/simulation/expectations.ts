@@ -35,7 +35,7 @@ function assertSame(actual: unknown, expected: unknown, complaint: string): void
 }
 
 function dump({ db }: Account): Promise<unknown[]> {
-  const tables = [...TABLE_NAMES, 'recipe_lines', 'quote_lines'];
+  const tables = [...TABLE_NAMES, 'material_uses', 'product_uses'];
   return db.read((sql) => Promise.all(tables.map((table) => sql.all(`SELECT * FROM ${table} ORDER BY 1, 2`))));
 }
 

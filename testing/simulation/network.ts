@@ -27,7 +27,7 @@ export class Network {
 
   readonly api: SyncApi = {
     push: (request) => this.send(() => this.server.push(structuredClone(request))),
-    pull: (request) => this.send(() => this.server.pull(request)),
+    pullRows: (request) => this.send(() => this.server.pullRows(request)),
   };
 
   private send<Reply>(serve: () => Promise<Reply>): Promise<Reply> {

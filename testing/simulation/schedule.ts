@@ -54,7 +54,7 @@ class Schedule {
     this.ids = { materials: some(3), products: some(2), quotes: some(3) };
     this.server = new MemoryBackend(random.uuid(), { now: () => this.time, pageRecords: 2 + random.below(6) });
     this.direct = {
-      pull: this.server.pull,
+      pullRows: this.server.pullRows,
       push: (request) =>
         this.server.push(request).then((reply) => {
           assert.equal(reply.refused.length, 0, JSON.stringify(reply.refused));
@@ -151,12 +151,12 @@ class Schedule {
     if (device.syncing) return;
     device.syncing = true;
     const start = this.time;
-    const { push, pull } = this.network.api;
+    const { push, pullRows } = this.network.api;
     const watchedPush: SyncApi['push'] = (request) => {
       device.pushing = true;
       return push(request).finally(() => (device.pushing = false));
     };
-    syncOnce(device.account, { push: watchedPush, pull })
+    syncOnce(device.account, { push: watchedPush, pullRows })
       .then(() => (device.knowsTheTime = true))
       .catch((error) => error instanceof BackendError || this.crashes.push(error))
       .finally(() => {

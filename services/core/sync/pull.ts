@@ -1,14 +1,14 @@
-import type { PullReply, SyncApi } from '@/models/wire';
+import type { RowsReply, SyncApi } from '@/models/wire';
 import type { Account } from '../account';
 import { readDeviceState, type DeviceState } from '../deviceState';
-import { mergeRecords } from './merge';
+import { mergeRows } from './merge';
 
 export interface PullProgress {
   received: number;
   remaining: number;
 }
 
-interface Page extends PullReply {
+interface Page extends RowsReply {
   clockOffset: number;
 }
 
@@ -19,7 +19,7 @@ type Position = Omit<DeviceState, 'highestQuoteNumber'>;
 
 async function fetchPage(account: Account, api: SyncApi, from: Position): Promise<Page> {
   const sentAt = account.now();
-  const reply = await api.pull({ since: from.cursor ?? undefined, checkpoint: from.checkpoint ?? undefined });
+  const reply = await api.pullRows({ since: from.cursor ?? undefined, checkpoint: from.checkpoint ?? undefined });
   // The server read its clock at some point of the round trip, so a slow reply only widens what counts as right.
   const halfTrip = (account.now() - sentAt) / 2;
   const measured = Math.round(Date.parse(reply.serverTime) - sentAt - halfTrip);
@@ -27,14 +27,18 @@ async function fetchPage(account: Account, api: SyncApi, from: Position): Promis
   return { ...reply, clockOffset: isRight ? from.clockOffset : measured };
 }
 
-function isIdle(page: Page, from: Position): boolean {
-  const unmoved = page.cursor === from.cursor && page.checkpoint === from.checkpoint;
-  return page.records.length === 0 && unmoved && page.clockOffset === from.clockOffset;
+function sizeOf({ rows }: Page): number {
+  return Object.values(rows).reduce((size, { count }) => size + count, 0);
 }
 
-function applyPage({ db }: Account, { records, cursor, checkpoint, clockOffset }: Page): Promise<void> {
+function isIdle(page: Page, from: Position): boolean {
+  const unmoved = page.cursor === from.cursor && page.checkpoint === from.checkpoint;
+  return sizeOf(page) === 0 && unmoved && page.clockOffset === from.clockOffset;
+}
+
+function applyPage({ db }: Account, { rows, cursor, checkpoint, clockOffset }: Page): Promise<void> {
   return db.write(async (sql) => {
-    await mergeRecords(sql, records);
+    await mergeRows(sql, rows);
     await sql.run(
       'UPDATE device_state SET cursor = ?, checkpoint = ?, clockOffset = ?',
       cursor,
@@ -55,12 +59,12 @@ export async function pullChanges(
   if (isIdle(page, start)) return;
   let received = 0;
   while (page.remaining > 0) {
-    onProgress?.({ received, remaining: page.records.length + page.remaining });
+    onProgress?.({ received, remaining: sizeOf(page) + page.remaining });
     const next = fetchPage(account, api, page);
     // Its failure is met below, unless storing this page fails first.
     next.catch(() => undefined);
     await applyPage(account, page);
-    received += page.records.length;
+    received += sizeOf(page);
     page = await next;
   }
   await applyPage(account, page);

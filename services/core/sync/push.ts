@@ -1,10 +1,11 @@
+import { batchesOf, storedRowOf } from '@/models/rowBatches';
 import { TABLE_NAMES, WIRE_LIMITS, type PushReply, type SyncApi, type SyncRecord, type TableName } from '@/models/wire';
 import type { Account } from '../account';
 import { BackendError } from '../backendError';
 import { idList, IN_LIST, jsonObject, selectObjects, updateRows } from '../bulkSql';
 import type { Reader, Transaction } from '../database';
 import { readDeviceState } from '../deviceState';
-import { mergeRecords, readSyncRecords, readVersions } from './merge';
+import { mergeRows, readSyncRecords, readVersions } from './merge';
 
 interface Queued {
   recordId: string;
@@ -33,7 +34,7 @@ async function readQueued(sql: Reader, queued: Queued[]): Promise<SyncRecord[]> 
   return records;
 }
 
-function batchesOf(records: SyncRecord[]): SyncRecord[][] {
+function pushesOf(records: SyncRecord[]): SyncRecord[][] {
   const batches: SyncRecord[][] = [];
   let room = 0;
   for (const record of records) {
@@ -65,13 +66,13 @@ async function stillCurrent(sql: Reader, sent: SyncRecord[]): Promise<Set<string
 
 async function holdBack(sql: Transaction, refused: PushReply['refused'], current: Set<string>): Promise<void> {
   const rows = refused.filter(({ id }) => current.has(id)).map(({ id, reason }) => [id, reason]);
-  await updateRows(sql, 'sync_state', ['recordId'], ['refusal'], rows);
+  await updateRows(sql, 'sync_state', 'recordId', ['refusal'], rows);
   sql.announce('syncState');
 }
 
 async function settle(sql: Transaction, sent: SyncRecord[], reply: PushReply): Promise<void> {
   // First, while the losers are still pending: that is how the merge knows an edit that the server never held.
-  await mergeRecords(sql, reply.superseded);
+  await mergeRows(sql, batchesOf(reply.superseded.map(storedRowOf)));
   const current = await stillCurrent(sql, sent);
   await sql.run(
     `UPDATE sync_state SET pending = 0, lastSyncedAt = ? WHERE recordId ${IN_LIST}`,
@@ -101,7 +102,6 @@ export async function pushPending(account: Account, api: SyncApi): Promise<void>
   const queue = await db.read(readQueue);
   for (let start = 0; start < queue.length; start += WIRE_LIMITS.pushRecords) {
     const queued = queue.slice(start, start + WIRE_LIMITS.pushRecords);
-    for (const batch of batchesOf(await db.read((sql) => readQueued(sql, queued))))
-      await pushBatch(account, api, batch);
+    for (const batch of pushesOf(await db.read((sql) => readQueued(sql, queued)))) await pushBatch(account, api, batch);
   }
 }

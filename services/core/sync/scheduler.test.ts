@@ -16,7 +16,12 @@ const pass = (seconds: number) => jest.advanceTimersByTimeAsync(seconds * 1000);
 async function start() {
   const account = { ...(await openTestAccount()), media: memoryMedia() };
   const server = new MemoryBackend(account.ownerId);
-  const api = { push: jest.fn(server.push), pull: jest.fn(server.pull), upload: jest.fn(), download: jest.fn() };
+  const api = {
+    push: jest.fn(server.push),
+    pullRows: jest.fn(server.pullRows),
+    upload: jest.fn(),
+    download: jest.fn(),
+  };
   const status: Partial<SyncStatus> = {};
   const scheduler = startSync(account, api, (change) => Object.assign(status, change));
   await pass(0);
@@ -28,9 +33,9 @@ test('runs at the start, every 30 seconds and after each save, until stopped', a
   const { server, api, status, scheduler, save } = await start();
   expect(status).toMatchObject({ running: false, problem: null, syncedAt: Date.now() });
   await pass(29);
-  expect(api.pull).toHaveBeenCalledTimes(1);
+  expect(api.pullRows).toHaveBeenCalledTimes(1);
   await pass(61);
-  expect(api.pull).toHaveBeenCalledTimes(4);
+  expect(api.pullRows).toHaveBeenCalledTimes(4);
 
   await save();
   await pass(0);
@@ -39,7 +44,7 @@ test('runs at the start, every 30 seconds and after each save, until stopped', a
   await scheduler.stop();
   await save('Sugar');
   await pass(600);
-  expect(api.pull).toHaveBeenCalledTimes(5);
+  expect(api.pullRows).toHaveBeenCalledTimes(5);
 });
 
 test('saves during a slow run start no second one, and go out together straight after it', async () => {

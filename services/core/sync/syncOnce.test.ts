@@ -55,7 +55,7 @@ test.each([
   const { server, phone } = await twoDevices();
   await addMaterials(phone, count, notes);
   const push = jest.fn(server.push);
-  await syncOnce(phone, { push, pull: server.pull });
+  await syncOnce(phone, { push, pullRows: server.pullRows });
 
   for (const [request] of push.mock.calls) {
     expect(request.records.length).toBeLessThanOrEqual(WIRE_LIMITS.pushRecords);
@@ -73,7 +73,7 @@ test('an edit made during its own push stays pending', async () => {
     await saveMaterial(phone, id, materialInput({ purchasePrice: 1 }));
     return server.push(request);
   };
-  await syncOnce(phone, { push, pull: server.pull });
+  await syncOnce(phone, { push, pullRows: server.pullRows });
   expect((await unsynced(phone)).records).toBe(1);
   await sync(phone);
   expect(server.records()).toMatchObject([{ purchasePrice: 1 }]);
@@ -128,7 +128,7 @@ test('full storage holds the batch back and still lets the device pull', async (
   await sync(tablet);
   await addBakery(phone);
   const push = () => Promise.reject(new BackendError('Storage is full.', 413, 'storageFull'));
-  await syncOnce(phone, { push, pull: server.pull });
+  await syncOnce(phone, { push, pullRows: server.pullRows });
   expect(await unsynced(phone)).toMatchObject({ records: 3, refused: 3 });
   expect(await materialCount(phone)).toBe(3);
 });
@@ -137,9 +137,12 @@ test('a download that breaks off goes on from its last whole page, and reports p
   const { server, phone, tablet, sync } = await twoDevices(4);
   await addMaterials(phone, 18);
   await sync(phone);
-  const pull = jest.fn(server.pull);
-  pull.mockImplementationOnce(server.pull).mockImplementationOnce(server.pull).mockRejectedValueOnce(new Error('Cut'));
-  await expect(syncOnce(tablet, { push: server.push, pull })).rejects.toThrow('Cut');
+  const pull = jest.fn(server.pullRows);
+  pull
+    .mockImplementationOnce(server.pullRows)
+    .mockImplementationOnce(server.pullRows)
+    .mockRejectedValueOnce(new Error('Cut'));
+  await expect(syncOnce(tablet, { push: server.push, pullRows: pull })).rejects.toThrow('Cut');
   expect(await materialCount(tablet)).toBe(8);
 
   const progress = jest.fn();
@@ -155,7 +158,7 @@ test('a page that cannot be stored leaves the cursor where it was', async () => 
   const { phone, tablet, sync } = await twoDevices();
   await addBakery(phone);
   await sync(phone);
-  const full = "CREATE TRIGGER no_room BEFORE INSERT ON quote_lines BEGIN SELECT RAISE(ABORT, 'Disk full'); END";
+  const full = "CREATE TRIGGER no_room BEFORE INSERT ON product_uses BEGIN SELECT RAISE(ABORT, 'Disk full'); END";
   await tablet.db.write((sql) => sql.run(full));
   await expect(sync(tablet)).rejects.toMatchObject({ message: 'Disk full' });
   expect(await tablet.db.read(readDeviceState)).toMatchObject({ cursor: null, checkpoint: null });
@@ -166,8 +169,8 @@ test('an idle sync is one pull and no write', async () => {
   const { server, phone, sync } = await twoDevices();
   await addBakery(phone);
   await sync(phone);
-  const [write, push, pull] = [jest.spyOn(phone.db, 'write'), jest.fn(), jest.fn(server.pull)];
-  await syncOnce(phone, { push, pull });
+  const [write, push, pull] = [jest.spyOn(phone.db, 'write'), jest.fn(), jest.fn(server.pullRows)];
+  await syncOnce(phone, { push, pullRows: pull });
   expect([write, push, pull].map(({ mock }) => mock.calls.length)).toEqual([0, 0, 1]);
 });
 

@@ -1,3 +1,5 @@
+// Rows carry these keys, so a change here needs a migration on the server and on devices.
+
 /** Two names are the same when their keys are. SQLite's own case folding knows only ASCII. */
 export function nameKey(name: string): string {
   return name.trim().normalize('NFC').toLowerCase();
