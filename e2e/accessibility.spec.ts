@@ -118,7 +118,7 @@ for (const fontSize of [16, 32]) {
       await expect(app.button('Review replaced changes')).toBeVisible();
       await audit(page, 'Settings with a refused and a replaced change');
       await app.tap('Review replaced changes');
-      await expect(app.text(/^Yours, from .*: 1 kg for 2\.00$/)).toBeVisible();
+      await expect(app.text(/^Yours: 1 kg for 2\.00 \(/)).toBeVisible();
       await audit(page, 'Replaced changes');
     });
   });

@@ -37,7 +37,7 @@ function LostEditCard({ edit: { record, closed }, currency }: LostEditCardProps)
           : `Another device changed it after you ${record.deleted ? 'deleted' : 'edited'} it here, so its version is in use.`}
       </AppText>
       {currency && !record.deleted ? (
-        <AppText variant="smallStrong">{`Yours, from ${momentText(record.updatedAt)}: ${recordGist(record, currency)}`}</AppText>
+        <AppText variant="smallStrong">{`Yours: ${recordGist(record, currency)} (${momentText(record.updatedAt)})`}</AppText>
       ) : null}
       {failure ? <Notice tint="danger" message={failure.message} /> : null}
       <Button

@@ -75,7 +75,7 @@ describe('an unsent edit to a quote that another device closed', () => {
 
   test('comes back as a duplicate', async () => {
     await loseEdit();
-    expect(await screen.findByText(/^Yours, from .*: 1 item, open$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Yours: 1 item, open \(/)).toBeOnTheScreen();
     await tap('Duplicate my version');
     expect(await screen.findByLabelText(/#2/)).toHaveTextContent(/2,500\.00/);
     expect(screen.getByLabelText(/#1/)).toHaveTextContent(/Closed/);

@@ -63,7 +63,8 @@ export function useMaterialEditor(
     if (form.dirty || !material || material.deleted) {
       const input = checked(reading.input);
       const report = await saveMaterial(account, id, input);
-      notify(report ? chainReportText(report) : 'Material saved.');
+      const isNews = report && (report.products > 0 || input.purchasePrice !== material?.purchasePrice);
+      notify(isNews ? chainReportText(report) : 'Material saved.');
     }
     leave();
   };
