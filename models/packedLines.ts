@@ -14,7 +14,7 @@ export type RecipeLineCells = CellsOf<RecipeLine, ['id', 'materialId', 'qty', 'u
 
 export const RECIPE_LINE: LineFormat<RecipeLine, RecipeLineCells> = {
   pack: ({ id, materialId, qty, unit }) => [id, materialId, qty, unit],
-  unpack: ([id, materialId, qty, unit]) => ({ id, materialId, qty, unit }),
+  unpack: (cells) => ({ id: cells[0], materialId: cells[1], qty: cells[2], unit: cells[3] }),
 };
 
 export type QuoteLineCells = CellsOf<
@@ -33,14 +33,14 @@ export const QUOTE_LINE: LineFormat<QuoteLine, QuoteLineCells> = {
     line.priceOverridden,
     line.lineTotal,
   ],
-  unpack: ([id, productId, nameSnapshot, photoSnapshot, qty, unitPrice, priceOverridden, lineTotal]) => ({
-    id,
-    productId,
-    nameSnapshot,
-    photoSnapshot,
-    qty,
-    unitPrice,
-    priceOverridden,
-    lineTotal,
+  unpack: (cells) => ({
+    id: cells[0],
+    productId: cells[1],
+    nameSnapshot: cells[2],
+    photoSnapshot: cells[3],
+    qty: cells[4],
+    unitPrice: cells[5],
+    priceOverridden: cells[6],
+    lineTotal: cells[7],
   }),
 };

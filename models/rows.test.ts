@@ -1,5 +1,6 @@
 import { closed, line, material, product, profile, quote, T0 } from '@/server/testing/records';
 import { batchesOf, recordsIn, storedRowOf, syncRecordOf } from './rowBatches';
+import { readRowsText, writeRowsText } from './rowsText';
 
 const stamps = { id: 'id', ownerId: 'owner', editId: 'edit' };
 const STAMPS = ['id', 'owner', T0, T0, 'edit', false];
@@ -78,4 +79,13 @@ test('batches hold the rows of one table each, and name each of their images onc
   });
   expect(Object.keys(batches)).toHaveLength(2);
   expect(recordsIn('quotes', batches.quotes)).toEqual(quotes);
+});
+
+test('a reply of rows reads back whatever line breaks its texts hold, and not at all if it lacks a batch', () => {
+  const records = [material('owner', { notes: 'a\nb\r\nc\u2028' }), quote('owner', { notes: '\n' })];
+  const position = { cursor: T0, remaining: 3, checkpoint: 'commit', serverTime: T0 };
+  const reply = { ...position, rows: batchesOf(records.map(storedRowOf)) };
+  const text = writeRowsText(reply);
+  expect(readRowsText(text)).toEqual(reply);
+  expect(() => readRowsText(text.slice(0, text.lastIndexOf('\n')))).toThrow('cut short');
 });

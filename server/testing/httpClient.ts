@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { readRowsText } from '../../models/rowsText';
 import type { ErrorReply, MediaReply, PullReply, PullRequest, SessionReply, SyncApi } from '../../models/wire';
 import { BackendError } from '../../services/core/backendError';
 import { sha256 } from '../auth/hashing';
 
 /** Throws what the server refused with, as the app's own client and the in-memory stand-in do. */
-async function replyOf<Reply>(pending: Promise<Response>): Promise<Reply> {
+async function replyOf<Reply>(pending: Promise<Response>, read: (text: string) => Reply = JSON.parse): Promise<Reply> {
   const response = await pending;
-  if (response.ok) return (response.status === 204 ? undefined : await response.json()) as Reply;
+  if (response.ok) return (response.status === 204 ? undefined : read(await response.text())) as Reply;
   const { error, message } = (await response.json()) as ErrorReply;
   throw new BackendError(message, response.status, error);
 }
@@ -36,14 +37,14 @@ export interface HttpClient extends SyncApi {
 
 export function clientFor(url: string, { sessionToken }: Pick<SessionReply, 'sessionToken'>): HttpClient {
   const headers = { authorization: `Bearer ${sessionToken}` };
-  const pull = <Reply>(request: object): Promise<Reply> => {
+  const pull = (request: object): Promise<Response> => {
     const query = new URLSearchParams(Object.entries(request).filter(([, value]) => value != null));
-    return replyOf(fetch(`${url}/sync/pull?${query}`, { headers }));
+    return fetch(`${url}/sync/pull?${query}`, { headers });
   };
   return {
     push: (request) => postJson(`${url}/sync/push`, request, headers),
-    pull,
-    pullRows: (request) => pull({ ...request, as: 'rows' }),
+    pull: (request) => replyOf(pull(request)),
+    pullRows: (request) => replyOf(pull({ ...request, as: 'rows' }), readRowsText),
     upload(id, content) {
       const body = new FormData();
       body.append('file', new Blob([new Uint8Array(content)], { type: 'image/jpeg' }), 'photo.jpg');

@@ -21,6 +21,12 @@ async function staleClient() {
   return { session, http, calls, keep, api: createBackendApi(http, session, keep) };
 }
 
+test("a refused pull keeps the server's code and words", async () => {
+  const api = createBackendApi(createHttp(server.url), await signIn(server.url));
+  const refusal = { status: 409, code: 'restored', message: expect.stringContaining('backup') };
+  await expect(api.pullRows({ checkpoint: 'unknown' })).rejects.toMatchObject(refusal);
+});
+
 test('calls that get a 401 together share one refresh, and are sent again', async () => {
   const { session, calls, keep, api } = await staleClient();
   await Promise.all([api.pullRows({}), api.pullRows({}), api.push({ records: [] })]);

@@ -1,4 +1,5 @@
-import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig, AxiosResponseTransformer } from 'axios';
+import { readRowsText } from '@/models/rowsText';
 import type { SessionReply, SyncApi } from '@/models/wire';
 import { BackendError, SessionExpired } from './backendError';
 
@@ -19,6 +20,9 @@ const LONGEST_TIMEOUT_MS = 4 * 60_000;
 function isUnauthorized(error: unknown): boolean {
   return error instanceof BackendError && error.status === 401;
 }
+
+/** Leaves an error's body to axios. */
+const readRows: AxiosResponseTransformer = (text: string, _, status) => (status === 200 ? readRowsText(text) : text);
 
 /** The calls that need a session. `keep` stores a renewed one, before it is used. */
 export function createBackendApi(
@@ -78,7 +82,12 @@ export function createBackendApi(
   const [push, pull, upload, download] = [patientCall(), patientCall(), patientCall(), patientCall()];
   return {
     push: (data) => push({ method: 'POST', url: '/sync/push', data }),
-    pullRows: (params) => pull({ url: '/sync/pull', params: { ...params, as: 'rows' } }),
+    pullRows: (params) =>
+      pull({
+        url: '/sync/pull',
+        params: { ...params, as: 'rows' },
+        transformResponse: [readRows].concat(http.defaults.transformResponse ?? []),
+      }),
     upload: (id, data) => upload({ method: 'POST', url: '/media', params: { id }, data }),
     download: async (id) =>
       new Uint8Array(await download<ArrayBuffer>({ url: `/media/${id}`, responseType: 'arraybuffer' })),

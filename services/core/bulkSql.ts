@@ -2,7 +2,7 @@ import type { Reader, SqlValue, Transaction } from './database';
 
 // Rows cross to SQLite as one JSON text each way. Row by row, expo-sqlite takes 25 to 75 times as long.
 
-/** A field's value. Booleans are stored as 0 and 1, and objects as JSON. */
+/** A field's value. Booleans are stored as 0 and 1, and objects as JSONB. */
 export type Cell = SqlValue | boolean | object;
 
 /** Follows a column, to match it against the list that `idList` binds. */
@@ -46,7 +46,7 @@ export async function countRows(sql: Reader, source: string, ...params: SqlValue
 const GIVEN_ROWS = '(SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0) AS given';
 
 function givenCell(index: number): string {
-  return `given.cells ->> '$[${index}]'`;
+  return `jsonb_extract(given.cells, '$[${index}]')`;
 }
 
 /** A SELECT of the rows in the JSON text that is bound to it. */

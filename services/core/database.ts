@@ -23,6 +23,11 @@ export interface Transaction extends Reader {
   announce(topic: Topic): void;
 }
 
+// With one connection a write-ahead log would only write each page twice. SQLCipher must be told the page size at every
+// opening, so it is a stored format. The cache holds a whole page of a pull.
+const SETTINGS = `PRAGMA page_size = 16384; PRAGMA journal_mode = TRUNCATE; PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -8192; PRAGMA temp_store = MEMORY`;
+
 /** One connection and one queue: expo-sqlite lets overlapping transactions run into each other. */
 export class Database {
   private last: Promise<unknown> = Promise.resolve();
@@ -35,7 +40,7 @@ export class Database {
 
   static async open(connection: Connection): Promise<Database> {
     try {
-      await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+      await connection.execAsync(SETTINGS);
       const database = new Database(connection);
       await database.write(migrate);
       return database;

@@ -4,6 +4,7 @@ import type { Transaction } from './database';
 const STAMPS = `id TEXT PRIMARY KEY, ownerId TEXT NOT NULL, createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL,
   editId TEXT NOT NULL, deleted INTEGER NOT NULL`;
 
+// Each BLOB is JSONB.
 // Names and quote numbers have no UNIQUE index, and lines no foreign key: a merge may break those rules, and must land.
 const FIRST_SCHEMA = [
   `CREATE TABLE profiles (${STAMPS},
@@ -12,18 +13,18 @@ const FIRST_SCHEMA = [
 
   `CREATE TABLE materials (${STAMPS},
     name TEXT NOT NULL, purchasePrice INTEGER NOT NULL, packageQty TEXT NOT NULL, packageUnit TEXT NOT NULL,
-    equivalences TEXT NOT NULL, notes TEXT,
+    equivalences BLOB NOT NULL, notes TEXT,
     dimension TEXT NOT NULL, unitPrice TEXT NOT NULL, nameKey TEXT NOT NULL, searchKey TEXT NOT NULL) STRICT`,
   'CREATE INDEX materials_listed ON materials (searchKey, id, deleted)',
 
   `CREATE TABLE products (${STAMPS},
     name TEXT NOT NULL, kind TEXT NOT NULL, description TEXT, photoPath TEXT, overheadFixed INTEGER NOT NULL,
-    overheadPct TEXT NOT NULL, marginPct TEXT NOT NULL, lastPrice TEXT,
+    overheadPct TEXT NOT NULL, marginPct TEXT NOT NULL, lastPrice BLOB,
     materialsCost TEXT, totalCost TEXT, sellPrice INTEGER, problem TEXT, searchKey TEXT NOT NULL,
-    lines TEXT NOT NULL) STRICT`,
+    lines BLOB NOT NULL) STRICT`,
   'CREATE INDEX products_listed ON products (searchKey, id) WHERE deleted = 0',
 
-  // Lines are JSON in their parent's row, and a view shows them as a table, with the parent's `rowid`. They are `live`
+  // Lines are one value in their parent's row, and a view shows them as a table, with the parent's `rowid`. They are `live`
   // until the parent is deleted or closed, and only those are in the index of uses, which keeps history out of it.
   `CREATE VIEW recipe_lines (rowid, productId, live, id, materialId, qty, unit) AS
     SELECT products.rowid, products.id, deleted = 0, value ->> 0, value ->> 1, value ->> 2, value ->> 3
@@ -36,8 +37,8 @@ const FIRST_SCHEMA = [
     validDays INTEGER NOT NULL, notes TEXT, status TEXT NOT NULL, closed INTEGER NOT NULL, closedAt TEXT,
     discountType TEXT NOT NULL, discountValue TEXT NOT NULL, vatEnabled INTEGER NOT NULL, vatRate TEXT NOT NULL,
     currency TEXT NOT NULL, subtotal INTEGER, discount INTEGER, vat INTEGER, total INTEGER,
-    business TEXT, cost INTEGER, problem TEXT, searchKey TEXT NOT NULL,
-    lines TEXT NOT NULL) STRICT`,
+    business BLOB, cost INTEGER, problem TEXT, searchKey TEXT NOT NULL,
+    lines BLOB NOT NULL) STRICT`,
   'CREATE INDEX quotes_listed ON quotes (number, closed, status, searchKey, deleted)',
   'CREATE INDEX quotes_by_date ON quotes (date)',
 
@@ -60,7 +61,7 @@ const FIRST_SCHEMA = [
   'CREATE INDEX media_waiting ON media (retryAt) WHERE transfer IS NOT NULL',
 
   // Unsent edits that another device's version replaced, whole, until the owner takes them back or lets them go.
-  'CREATE TABLE lost_edits (editId TEXT PRIMARY KEY, record TEXT NOT NULL) STRICT',
+  'CREATE TABLE lost_edits (editId TEXT PRIMARY KEY, record BLOB NOT NULL) STRICT',
 
   // The open screens, bottom first, while an editor among them has unsaved changes. They never leave this device.
   'CREATE TABLE drafts (position INTEGER PRIMARY KEY, recordId TEXT, screen TEXT NOT NULL) STRICT',

@@ -1,5 +1,5 @@
-import type { RecipeLineCells } from '@/models/packedLines';
-import type { LastPrice } from '@/models/product';
+import { RECIPE_LINE, type RecipeLineCells } from '@/models/packedLines';
+import type { LastPrice, RecipeLine } from '@/models/product';
 import type { QuotedProduct } from '@/models/quoteRules';
 import { exact, truncatedText } from '@/pricing/exactText';
 import type { PriceProblem } from '@/pricing/limits';
@@ -10,10 +10,12 @@ import type { Reader, Transaction } from '../core/database';
 import { byId } from '../core/records';
 
 export interface Recipe extends Markups, QuotedProduct {
-  lines: RecipeLineCells[];
+  lines: RecipeLine[];
   deleted: boolean;
   lastPrice: LastPrice | null;
 }
+
+type StoredRecipe = Omit<Recipe, 'lines'> & { lines: RecipeLineCells[] };
 
 export const QUOTED_COLUMNS = ['id', 'name', 'photoPath', 'sellPrice', 'problem'];
 
@@ -32,8 +34,10 @@ export async function priceRecipes(
   productIds: Iterable<string>,
   currency: string,
 ): Promise<{ recipe: Recipe; price: ProductPrice }[]> {
-  const recipes = await selectObjects<Recipe>(sql, RECIPE, `products WHERE id ${IN_LIST}`, idList(productIds));
-  const materialIds = new Set(recipes.flatMap(({ lines }) => lines.map(([, materialId]) => materialId)));
+  const stored = await selectObjects<StoredRecipe>(sql, RECIPE, `products WHERE id ${IN_LIST}`, idList(productIds));
+  const recipes = stored.map((recipe) => ({ ...recipe, lines: recipe.lines.map(RECIPE_LINE.unpack) }));
+  const materialIds = new Set<string>();
+  for (const { lines } of recipes) for (const { materialId } of lines) materialIds.add(materialId);
   const materials = byId(
     await selectObjects<PricedMaterial & { id: string }>(
       sql,
@@ -43,7 +47,7 @@ export async function priceRecipes(
     ),
   );
   return recipes.map((recipe) => {
-    const ingredients = recipe.lines.map(([, materialId, qty, unit]) => ({
+    const ingredients = recipe.lines.map(({ materialId, qty, unit }) => ({
       material: materials.get(materialId),
       qty,
       unit,
