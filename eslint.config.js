@@ -22,6 +22,21 @@ module.exports = defineConfig([
     },
   },
   {
+    // A browser shows text anywhere. A phone shows it only inside Text, and reports an error for the rest.
+    files: ['**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$/])) > ' +
+            ':matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=Literal])',
+          message: 'Put text, even a space, inside AppText.',
+        },
+      ],
+    },
+  },
+  {
     // The peers are installed only by `npm run bench`.
     files: ['bench/**'],
     rules: { 'import/no-unresolved': ['error', { ignore: ['^(decimal\\.js|pouchdb|express-pouchdb)$'] }] },

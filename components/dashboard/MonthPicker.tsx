@@ -18,7 +18,6 @@ export function MonthPicker({ month, onChange }: MonthPickerProps): ReactElement
     <View style={styles.panel}>
       <Row style={styles.row}>
         <Compact>
-          {' '}
           <AppText variant="title" role="heading" aria-live="polite" color={color} style={styles.month}>
             {monthText(month)}
           </AppText>

@@ -23,7 +23,7 @@ export function Dialog({ title, emblem, tall, onDismiss, children }: DialogProps
         <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
           <View style={[styles.panel, tall && styles.tall]} onAccessibilityEscape={onDismiss}>
-            {emblem ? <View style={styles.emblem}>{emblem}</View> : null}{' '}
+            {emblem ? <View style={styles.emblem}>{emblem}</View> : null}
             <AppText variant="title" role="heading" centered numberOfLines={4} style={styles.title}>
               {title}
             </AppText>

@@ -91,7 +91,6 @@ export function PickSheet<Row extends { id: string }>({
               />
             ) : (
               <ScrollView keyboardShouldPersistTaps="handled">
-                {' '}
                 <EmptyState
                   icon="playlist-add"
                   title={page.search === '' ? `No ${noun}s yet` : `No ${noun}s match`}
@@ -103,7 +102,6 @@ export function PickSheet<Row extends { id: string }>({
         </Loaded>
       </View>
       <Compact>
-        {' '}
         <Pair snug>
           <Button title={`New ${noun}`} kind={mustCreate ? 'primary' : 'outline'} onPress={create} />
           <Button

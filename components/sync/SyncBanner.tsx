@@ -27,7 +27,6 @@ function Strip({ tint, icon, message, children }: StripProps): ReactElement {
     <Row style={[styles.strip, { backgroundColor: ground }]}>
       <Icon name={icon} size={size.iconSmall} color={text} />
       <Compact>
-        {' '}
         <AppText
           variant="small"
           color={text}
@@ -54,7 +53,6 @@ function LostEditsStrip({ first, edits }: LostEditsStripProps): ReactElement {
   const others = edits.length > 1 ? `, and ${edits.length - 1} more` : '';
   return (
     <>
-      {' '}
       <Strip
         tint="info"
         icon="history"
@@ -65,7 +63,7 @@ function LostEditsStrip({ first, edits }: LostEditsStripProps): ReactElement {
             Review
           </AppText>
         </Tappable>
-      </Strip>{' '}
+      </Strip>
       {reviewing ? <LostEditsDialog edits={edits} onDismiss={() => setReviewing(false)} /> : null}
     </>
   );
