@@ -10,7 +10,7 @@ function keyName(ownerId: string): string {
   return `database-key.${ownerId}`;
 }
 
-/** A folder for each owner, because deleting a database leaves its -wal and -shm files behind. */
+/** A folder for each owner, because deleting a database leaves its journal behind. */
 function folderOf(ownerId: string): Directory {
   return new Directory(Paths.document, 'SQLite', ownerId);
 }

@@ -29,5 +29,5 @@ export async function openOwnerDatabase(ownerId: string): Promise<Database> {
 /** Removes the closed database. */
 export async function wipeOwnerDatabase(ownerId: string): Promise<void> {
   await claimThisTab();
-  for (const suffix of ['-journal', '-wal', '']) await deleteDatabaseAsync(`${ownerId}.db${suffix}`);
+  for (const suffix of ['-journal', '']) await deleteDatabaseAsync(`${ownerId}.db${suffix}`);
 }

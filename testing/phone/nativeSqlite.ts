@@ -27,7 +27,7 @@ export async function openDatabaseAsync(name: string, _options: object, director
       const key = /^PRAGMA key = "x'([0-9a-f]{64})'"$/.exec(source)?.[1];
       if (!key) return unlocked().execAsync(source);
       if (!file.exists) {
-        for (const made of [file, new File(directory, `${name}-wal`)]) made.create({ intermediates: true });
+        for (const made of [file, new File(directory, `${name}-journal`)]) made.create({ intermediates: true });
         file.write(JSON.stringify({ key, path: join(realFolder, randomUUID()) }));
       }
       const stored = JSON.parse(await file.text());
