@@ -29,7 +29,7 @@ module.exports = defineConfig([
         'error',
         {
           selector:
-            ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$/])) > ' +
+            ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/(Text|Hint)$/])) > ' +
             ':matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=Literal])',
           message: 'Put text, even a space, inside AppText.',
         },

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/buttons/IconButton';
 import { palette } from '@/styles/tokens';
 import type { StackRoutes } from './routes';
+import './coveredScreens.css';
 
 // What is typed stays out of the address, and an address cannot put text into a form.
 const withoutEdits = { parse: { edits: () => undefined }, stringify: { edits: () => '' } };

@@ -36,9 +36,10 @@ export function useLiveQuery<Data>(query: (sql: Reader) => Promise<Data>, topics
   );
 
   // A form that is reopened under another must be there to ask before it is left.
+  const isUnread = state.data === undefined;
   useEffect(() => {
-    if (!navigation.isFocused()) void reload();
-  }, [navigation, reload]);
+    if (isUnread && !navigation.isFocused()) void reload();
+  }, [isUnread, navigation, reload]);
 
   return { ...state, reload };
 }
