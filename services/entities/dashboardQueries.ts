@@ -1,3 +1,4 @@
+import { QUOTE_LINE, type QuoteLineCells } from '@/models/packedLines';
 import type { Quote } from '@/models/quote';
 import { exact, truncatedText, type ExactText } from '@/pricing/exactText';
 import { asPercent, compare, roundHalfUp, sum, whole, ZERO, type Fraction } from '@/pricing/fraction';
@@ -32,7 +33,12 @@ export interface MonthFigures {
   topItems: QuotedItem[];
 }
 
-type CountedQuote = Pick<Quote, 'status' | 'closed' | 'currency' | 'total'>;
+type CountedQuote = Pick<Quote, 'status' | 'closed' | 'currency' | 'total'> & { lines: QuoteLineCells[] };
+
+const COUNTED_QUOTE = jsonObject(['status', 'currency', 'total'], {
+  closed: jsonBoolean('closed'),
+  lines: 'json(lines)',
+});
 
 // Reads only the month's stretch of the index on dates.
 const IN_MONTH = "date BETWEEN ? || '-01' AND ? || '-31' AND deleted = 0";
@@ -54,25 +60,31 @@ function totalQuantity(quantities: ExactText[]): Fraction {
   return sum(terms) ?? sum(terms.map((term) => exact(truncatedText(term)))) ?? ZERO;
 }
 
-async function readTopItems(sql: Reader, month: string): Promise<QuotedItem[]> {
-  const items = await selectObjects<{ name: string; quantities: ExactText[] }>(
-    sql,
-    jsonObject(['name'], { quantities: 'json(quantities)' }),
-    `(SELECT nameSnapshot AS name, json_group_array(qty) AS quantities
-      FROM quote_lines WHERE rowid IN (SELECT rowid FROM quotes WHERE ${IN_MONTH}) GROUP BY name ORDER BY name)`,
-    month,
-    month,
-  );
-  return items
-    .map(({ name, quantities }) => ({ name, qty: totalQuantity(quantities) }))
-    .sort((a, b) => compare(b.qty, a.qty))
-    .slice(0, TOP_ITEMS);
+function isAhead(item: QuotedItem, other: QuotedItem): boolean {
+  const order = compare(item.qty, other.qty);
+  return order === 0 ? item.name < other.name : order > 0;
+}
+
+function topItemsOf(quotes: CountedQuote[]): QuotedItem[] {
+  const quantitiesByName = new Map<string, ExactText[]>();
+  for (const { nameSnapshot, qty } of quotes.flatMap(({ lines }) => lines.map(QUOTE_LINE.unpack))) {
+    const quantities = quantitiesByName.get(nameSnapshot);
+    if (quantities) quantities.push(qty);
+    else quantitiesByName.set(nameSnapshot, [qty]);
+  }
+  // A busy month has a thousand names, and sorting them all would be most of the work.
+  const top: QuotedItem[] = [];
+  quantitiesByName.forEach((quantities, name) => {
+    const item = { name, qty: totalQuantity(quantities) };
+    top.splice(top.findLastIndex((other) => isAhead(other, item)) + 1, 0, item);
+    top.splice(TOP_ITEMS);
+  });
+  return top;
 }
 
 /** `month` is "YYYY-MM", and quotes count by their date. */
 export async function readMonthFigures(sql: Reader, month: string): Promise<MonthFigures> {
-  const row = jsonObject(['status', 'currency', 'total'], { closed: jsonBoolean('closed') });
-  const quotes = await selectObjects<CountedQuote>(sql, row, `quotes WHERE ${IN_MONTH}`, month, month);
+  const quotes = await selectObjects<CountedQuote>(sql, COUNTED_QUOTE, `quotes WHERE ${IN_MONTH}`, month, month);
   const standing = quotes.filter(({ status }) => status !== 'rejected');
   const accepted = standing.filter(({ status }) => status === 'accepted').length;
   const rejected = quotes.length - standing.length;
@@ -84,6 +96,6 @@ export async function readMonthFigures(sql: Reader, month: string): Promise<Mont
     acceptance: rate && Number(roundHalfUp(rate)),
     unpriced: standing.filter(({ total }) => total === null).length,
     totals: totalsByCurrency(standing),
-    topItems: await readTopItems(sql, month),
+    topItems: topItemsOf(quotes),
   };
 }
