@@ -44,7 +44,7 @@ export function runScript<Result>(engine: Engine, script: string): Result {
     JSON.parse(execFileSync(command, [...flags, file], { encoding: 'utf8', maxBuffer: 1 << 28 })) as Result;
   try {
     writeFileSync(file, engine === 'Node' ? `var print = console.log;\n${script}` : script);
-    return engine === 'Node' ? run(process.execPath) : run(HERMES, '-O', '-w');
+    return engine === 'Node' ? run(process.execPath, '--expose-gc') : run(HERMES, '-O', '-w');
   } finally {
     rmSync(folder, { recursive: true });
   }
