@@ -32,6 +32,15 @@ export interface Added {
   toPrice: string[];
 }
 
+async function summaryAfter(sql: Transaction, table: TableName, rowid: number): Promise<Added> {
+  const ids = `json_group_array(id) ${table === 'quotes' ? 'FILTER (WHERE closed = 0)' : ''}`;
+  const [row] = await sql.all<{ count: number; ids: string }>(
+    `SELECT count(*) AS count, ${ids} AS ids FROM ${table} WHERE rowid > ?`,
+    rowid,
+  );
+  return { count: row?.count ?? 0, toPrice: JSON.parse(row?.ids ?? '[]') as string[] };
+}
+
 /** Adds each row whose id the table does not hold. The rows are never parsed outside SQLite. */
 export async function addRows(sql: Transaction, table: TableName, batch: RowBatch, origin: Origin): Promise<Added> {
   // New rows come after the last old one, which finds them again far sooner than their ids would.
@@ -51,13 +60,9 @@ export async function addRows(sql: Transaction, table: TableName, batch: RowBatc
   }
   if (table === 'quotes') await noteQuoteNumbers(sql);
   await queueMedia(sql, batch.media, origin);
-  const [{ count, ids } = { count: 0, ids: '[]' }] = await sql.all<{ count: number; ids: string }>(
-    `SELECT count(*) AS count, json_group_array(id) ${table === 'quotes' ? 'FILTER (WHERE closed = 0)' : ''} AS ids
-      FROM ${table} WHERE rowid > ?`,
-    last,
-  );
-  if (count > 0) sql.announce('records');
-  return { count, toPrice: JSON.parse(ids) as string[] };
+  const added = await summaryAfter(sql, table, last);
+  if (added.count > 0) sql.announce('records');
+  return added;
 }
 
 /** Only to make way for newer versions: a deleted record stays, as a tombstone. */

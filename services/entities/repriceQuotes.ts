@@ -68,8 +68,8 @@ export async function repriceQuotes(
     const figures = figuresOf(quote, lines, products, currency);
     if (FIGURES.every((column) => isSameValue(figures[column], quote[column]))) continue;
     changes.push([quote.id, ...FIGURES.map((column) => figures[column])]);
-    if (figures.problem && !quote.problem && figures.lines.map(QUOTE_LINE.unpack).every(isPriced))
-      oversized.push(quote.number);
+    const lostItsTotal = figures.problem !== null && quote.problem === null;
+    if (lostItsTotal && figures.lines.map(QUOTE_LINE.unpack).every(isPriced)) oversized.push(quote.number);
   }
   await updateRows(sql, 'quotes', 'id', FIGURES, changes);
 
