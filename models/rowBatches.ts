@@ -33,9 +33,14 @@ function mediaIdsOf(record: SyncRecord): (string | null | undefined)[] {
   }
 }
 
+/** One character past ASCII would make a whole page slower to decode. */
+function asciiJson(row: unknown[]): string {
+  return JSON.stringify(row).replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+}
+
 export function storedRowOf(record: SyncRecord): StoredRow {
   const { table } = record;
-  return { table, json: JSON.stringify(rowOf(table, record)), media: mediaIdsOf(record).filter(Boolean).join(' ') };
+  return { table, json: asciiJson(rowOf(table, record)), media: mediaIdsOf(record).filter(Boolean).join(' ') };
 }
 
 function named(table: TableName, row: unknown[]): SyncRecord {

@@ -43,6 +43,15 @@ test('adding rows leaves the held ones as they are, and reports only the new one
   expect(held).toEqual([flour, expect.objectContaining({ id: 'salt', name: 'Arrived' })]);
 });
 
+test('text in any script is stored as it was typed, in columns and in lines', async () => {
+  const name = 'Café Ψωμί 抹茶 🥐 \\u00e9 "\u007f';
+  await saveProduct(account, 'bread', { ...BREAD, name });
+  expect(await select("SELECT name FROM products WHERE id = 'bread'")).toEqual([{ name }]);
+  expect((await storedQuote(account, 'open')).lines[0].nameSnapshot).toBe(name);
+  await saveQuote(account, 'other', quoteInput({ lines: [{ ...quoteLine(null, '1', 5), nameSnapshot: name }] }));
+  expect((await storedQuote(account, 'other')).lines[0].nameSnapshot).toBe(name);
+});
+
 test('a row that lacks a cell fails its transaction, and is not skipped', async () => {
   const batch = { count: 1, json: '[["salt"]]', media: [] };
   const adding = account.db.write((sql) => addRows(sql, 'materials', batch, 'pull'));
