@@ -67,7 +67,7 @@ test('a long first download shows its progress, then the whole account', async (
   const session = await signIn(server.url, owner);
   const time = session.serverTime;
   const stamps = { ownerId: session.ownerId, createdAt: time, updatedAt: time, editId: randomUUID(), deleted: false };
-  for (let batch = 0; batch < 10; batch++) {
+  for (let batch = 0; batch < 15; batch++) {
     const records = Array.from({ length: 500 }, (_, index) => ({
       table: 'materials' as const,
       id: randomUUID(),
@@ -85,7 +85,7 @@ test('a long first download shows its progress, then the whole account', async (
   await app.open(server.url, owner);
   expect(pulls).toBeGreaterThanOrEqual(3);
   await app.tab('Materials');
-  await expect(app.text(/^5,?000 materials$/)).toBeVisible();
+  await expect(app.text(/^7,?500 materials$/)).toBeVisible();
 });
 
 test('the app reopens with its server down, and syncs when it is back', async ({ openDevice, server }) => {

@@ -117,12 +117,12 @@ function contract(open: (t: TestContext) => Promise<Subject>) {
   });
 
   holds('pages end by count, and an edit between two of them is not missed', async ({ api, owner }) => {
-    const batches = times(5, () => times(WIRE_LIMITS.pushRecords, () => material(owner)));
+    const batches = times(7, () => times(WIRE_LIMITS.pushRecords, () => material(owner)));
     for (const records of batches) await api.push({ records });
     const all = batches.flat();
     const first = await api.pull({});
     assert.deepEqual([first.records.length, first.remaining], [SERVER_LIMITS.pageRecords, 500]);
-    const edits = [edited(all[0]), edited(all[2400])];
+    const edits = [edited(all[0]), edited(all[3400])];
     await api.push({ records: edits });
     const second = await api.pull({ since: first.cursor!, checkpoint: first.checkpoint! });
     assert.deepEqual([second.records.length, second.remaining], [501, 0]);
@@ -130,7 +130,7 @@ function contract(open: (t: TestContext) => Promise<Subject>) {
   });
 
   holds('pages end by size too', async ({ api, owner }) => {
-    const records = times(300, () => material(owner, { notes: 'x'.repeat(10_000) }));
+    const records = times(400, () => material(owner, { notes: 'x'.repeat(10_000) }));
     await api.push({ records });
     const page = await api.pullRows({});
     assert(page.remaining > 0 && JSON.stringify(page).length < SERVER_LIMITS.pageBytes * 1.01);
