@@ -56,7 +56,7 @@ test('a refresh that cannot reach the server does not', async () => {
 });
 
 test('a slow server times out, gets longer on each try, and can be given up on at once', async () => {
-  const slow = createServer((_, response) => setTimeout(() => response.end('{"records":[]}'), 500));
+  const slow = createServer((_, response) => setTimeout(() => response.end('{"batches":[]}'), 500));
   await once(slow.listen(0, '127.0.0.1'), 'listening');
   const http = createHttp(`http://127.0.0.1:${(slow.address() as AddressInfo).port}`, 100);
   const api = createBackendApi(http, await signIn(server.url));
