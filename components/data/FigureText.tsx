@@ -5,8 +5,8 @@ import { AppText } from '../ui/AppText';
 
 const NUMBER = /\d[\d.,'’\u00a0\u202f]*/g;
 const SYMBOL_LENGTH = 1;
-/** Of the font size, over digits and their marks. */
-const CHARACTER_WIDTH = 0.55;
+/** Of the font size, over digits and their marks, in a system font as wide as DejaVu Sans Bold. */
+const CHARACTER_WIDTH = 0.62;
 
 interface FigureTextProps extends ComponentProps<typeof AppText> {
   children: string;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tints, type Tint } from '@/styles/tokens';
-import { AppText } from './AppText';
+import { FigureText } from '../data/FigureText';
 
 interface NoticeProps {
   tint: Tint;
@@ -13,14 +13,14 @@ interface NoticeProps {
 export function Notice({ tint, message, children }: NoticeProps): ReactElement {
   return (
     <View style={[styles.notice, { backgroundColor: tints[tint].ground }]}>
-      <AppText
+      <FigureText
         variant="small"
         color={tints[tint].text}
         role={tint === 'danger' ? 'alert' : undefined}
         aria-live="polite"
       >
         {message}
-      </AppText>
+      </FigureText>
       {children}
     </View>
   );

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, type ReactElement } from 'react';
 import { Button } from '@/components/buttons/Button';
+import { FigureText } from '@/components/data/FigureText';
 import { LineTile } from '@/components/data/LineTile';
 import { FieldError } from '@/components/form/FieldError';
 import { NumberField } from '@/components/form/NumberField';
 import { SelectField } from '@/components/form/SelectField';
 import { ALL_UNIT_GROUPS, recipeUnitGroups } from '@/components/form/unitGroups';
 import { Pair } from '@/components/layout/Row';
-import { AppText } from '@/components/ui/AppText';
 import type { LineEdits } from '@/hooks/core/useDraft';
 import { blankEquivalence, draftOfMaterial } from '@/hooks/materials/materialDraft';
 import type { RecipeLineDraft } from '@/hooks/products/productDraft';
@@ -87,9 +87,9 @@ export const RecipeLineTile = memo(function RecipeLineTile({
         />
       </Pair>
       {result ? (
-        <AppText variant="smallStrong" color={palette.accent}>
+        <FigureText variant="smallStrong" color={palette.accent}>
           {result}
-        </AppText>
+        </FigureText>
       ) : null}
       {material ? null : (
         <FieldError message="This material has not reached this device. Wait for the next sync, or remove the line." />
