@@ -19,6 +19,8 @@ for (const fontSize of [16, 32]) {
       for (const tab of ['Dashboard', 'Quotes', 'Products', 'Materials', 'Settings']) {
         await app.tab(tab);
         await audit(page, tab);
+        const label = page.getByRole('tab', { name: tab }).getByText(tab);
+        expect(await label.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth), tab).toBe(0);
       }
       for (const editor of ['Business profile', 'Defaults']) {
         await app.row(editor).click();

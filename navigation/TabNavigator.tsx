@@ -8,7 +8,7 @@ import { ProductsScreen } from '@/screens/products/ProductsScreen';
 import { QuotesScreen } from '@/screens/quotes/QuotesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { useTextScale } from '@/styles/text';
-import { LARGE_TEXT, palette, size, typography } from '@/styles/tokens';
+import { LARGE_TEXT, palette, size, space, typography } from '@/styles/tokens';
 import type { TabRoutes } from './routes';
 import { withSyncBanner } from './withSyncBanner';
 
@@ -33,7 +33,8 @@ export function TabNavigator(): ReactElement {
     tabBarIcon: ({ color }) => <Icon name={ICONS[name]} color={color} />,
     tabBarInactiveTintColor: palette.secondary,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: typography.caption,
+    // In a wide font, "Dashboard" needs the tab's padding too.
+    tabBarLabelStyle: { ...typography.caption, marginHorizontal: -space.xs, maxWidth: '120%' },
     // Five labels share one row, which larger text would only cut short.
     tabBarAllowFontScaling: false,
     tabBarStyle: { height: size.tabBar + bottom },
